@@ -1,0 +1,18 @@
+const path = require('node:path');
+const { getSentryExpoConfig } = require('@sentry/react-native/metro');
+const { withNativeWind } = require('nativewind/metro');
+
+/** The Metro configuration of the entry that lives in `projectRoot`: the repository's root, or dev/. */
+module.exports = function metroConfigFor(projectRoot) {
+  const config = getSentryExpoConfig(projectRoot, { includeWebReplay: false });
+  // On web, expo-sqlite is a WebAssembly file.
+  config.resolver.assetExts.push('wasm');
+  config.watchFolders = [__dirname];
+  return withNativeWind(config, {
+    input: path.join(__dirname, 'global.css'),
+    configPath: path.join(__dirname, 'tailwind.config.js'),
+    // NativeWind's default of 14 would make every class an eighth smaller on phones than on web.
+    inlineRem: 16,
+    disableTypeScriptGeneration: true,
+  });
+};

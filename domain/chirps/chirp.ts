@@ -1,0 +1,29 @@
+import type { NewsRef } from '@/domain/news/news';
+import type { Place } from '@/domain/places/place';
+import type { Topic } from '@/domain/topics';
+
+export type ChirpStatus = 'visible' | 'hidden' | 'removed';
+
+/** `chirps/{id}` once the server has admitted it; before that it has no `status`. A repost has no text of its own. */
+export interface Chirp {
+  id: string;
+  authorId: string;
+  /** Empty unless the Chirp is visible. */
+  text: string;
+  hashtags: string[];
+  /** The people whose handles it names. */
+  mentionIds: string[];
+  topics: Topic[];
+  isReport: boolean;
+  place: Place | null;
+  replyToId: string | null;
+  repostOfId: string | null;
+  newsRef: NewsRef | null;
+  likeCount: number;
+  replyCount: number;
+  repostCount: number;
+  status: ChirpStatus;
+  /** When its author pressed Post, which is earlier than `createdAt` if it waited in the outbox. */
+  writtenAt: number;
+  createdAt: number;
+}

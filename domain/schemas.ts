@@ -1,0 +1,24 @@
+import { z } from 'zod';
+
+import { fitsLimit, tidyText } from './text/graphemes';
+import { TOPICS } from './topics';
+
+/** A document id. The pattern keeps slashes and Firestore's reserved `__names__` out of paths. */
+export const idSchema = z.string().regex(/^[A-Za-z0-9][\w-]{0,299}$/, 'That is not a valid id.');
+
+export const topicSchema = z.enum(TOPICS);
+
+/** A time in milliseconds that a Firestore timestamp can hold. */
+export const timeSchema = z.number().min(0).max(Date.UTC(9999, 0));
+
+export const noInputSchema = z.object({});
+export type NoInput = z.infer<typeof noInputSchema>;
+
+/** Text of at most `maxChars` graphemes, tidied. `whenEmpty` makes it required, with that message. */
+export function textSchema(maxChars: number, whenEmpty?: string): z.ZodType<string, string> {
+  return z
+    .string()
+    .refine((text) => fitsLimit(text, maxChars), `Use at most ${maxChars} characters.`)
+    .transform(tidyText)
+    .refine((text) => text !== '' || whenEmpty === undefined, whenEmpty);
+}

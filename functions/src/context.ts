@@ -1,0 +1,46 @@
+import type { App } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+
+import { account } from './account';
+import { chat } from './chat';
+import { chirps } from './chirps';
+import { events } from './events';
+import { feed } from './feed';
+import { local } from './local';
+import { media } from './media';
+import { moderation } from './moderation';
+import { mutes } from './mutes';
+import { news } from './news';
+import { notifications } from './notifications';
+import { people } from './people';
+import { reels } from './reels';
+import { search } from './search';
+import { stories } from './stories';
+import type { ServerContext } from './core/feature';
+import type { ServerServices } from './core/services';
+
+export function createServerContext(app: App, services: ServerServices): ServerContext {
+  return {
+    ...services,
+    db: getFirestore(app),
+    auth: getAuth(app),
+    features: [
+      account,
+      chat,
+      chirps,
+      events,
+      feed,
+      local,
+      media,
+      moderation,
+      mutes,
+      news,
+      notifications,
+      people,
+      reels,
+      search,
+      stories,
+    ],
+  };
+}

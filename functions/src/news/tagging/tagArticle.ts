@@ -4,13 +4,9 @@ import { isOnEarth, type Point } from '@/domain/places/geo';
 import type { Topic } from '@/domain/topics';
 import { nearestTown } from '@/functions/src/places/gazetteer';
 
-export interface Article {
-  title: string;
-  summary: string;
-  categories: string[];
-  point: Point | null;
-  url: string;
-}
+import type { Article } from './article';
+import { topicsOf } from './topicsOf';
+import { readPassage } from './words';
 
 function placeAt(point: Point): NewsPlace {
   const town = nearestTown(point);
@@ -23,5 +19,6 @@ export function tagArticle(
   source: Pick<NewsSource, 'topic' | 'home'>,
 ): { topics: Topic[]; place: NewsPlace | null } {
   const point = article.point && isOnEarth(article.point) ? article.point : source.home;
-  return { topics: source.topic ? [source.topic] : [], place: point ? placeAt(point) : null };
+  const text = { title: readPassage(article.title), summary: readPassage(article.summary) };
+  return { topics: topicsOf(article, text, source.topic), place: point ? placeAt(point) : null };
 }

@@ -1,0 +1,15 @@
+/** Phrases and look-alikes that hold a topic's word and say nothing about the topic. Matching one uses the words up. */
+export const FIGURES_OF_SPEECH = `under fire, fire back, draw fire, fired, firing, by storm, perfect storm, storm out,
+  storm off, storm back, storm to, storm into, storm past, stormed, storming, storm of, storm over, media storm,
+  weather the, under the weather, weathered, flood of, flooded with, flood the market, avalanche of, tsunami of,
+  landslide win, landslide victory, lightning rod, steal thunder, title drought, goal drought, trophy drought,
+  trail blaze, blaze a trail, blazing, crash course, crash out, drown out, hails, hailed, blasts, lash out, Snow White,
+  vote of thanks, cast doubt, cast a shadow, band together, gig economy, novel coronavirus, swan song, con artist,
+  filmed, caught on film, operating theatre, tractor trailer, drama queen, face the music, ivy league, Arab League,
+  league table, cup of, good sport, sport utility, sporting a, firing squad, bomb squad, death squad, knee-jerk,
+  hunger striker, blue chip, chip in, chip away, fish and chips, web of, stand firm, hold firm, take stock,
+  laughing stock, West Bank, river bank, bank holiday, black market, show business, unfinished business, olive oil,
+  parking space, office space, green space, open space, safe space, fossil fuel, case study, over the moon, university,
+  universal, experience, Miss Universe, international community, intelligence community, communication, communicate,
+  liberate, liberation, generally, marketed, officially, finally, locally, personally, authority, authorize, authorise,
+  important, electric, electrical, electricity, mobility, mobilize, virtually, executed, execution, united, unity`;

@@ -27,10 +27,11 @@ export function isInArea(town: TownRecord, area: string): boolean {
 
 /** The areas that each `nameKey` can mean: names, abbreviations, and the postal codes of countries and US states. */
 export const areasByName = once(() => {
-  const index = new Map<string, string[]>();
+  const index = new Map<string, { areas: string[]; abbreviated: boolean }>();
   const add = (name: string, area: string): void => {
     const key = nameKey(name);
-    index.set(key, [...new Set(index.get(key)).add(area)]);
+    const areas = [...new Set(index.get(key)?.areas).add(area)];
+    index.set(key, { areas, abbreviated: name.endsWith('.') || name === name.toUpperCase() });
   };
   for (const code of new Set(Array.from(townsById().values(), (town) => town.countryCode))) {
     add(countryName(code), code);

@@ -30,7 +30,7 @@ function remoteness(town: TownRecord, km: number): number {
 }
 
 /** The town that a point is in, or else the one whose edge is closest: a suburb is its city, not the next village. */
-export function nearestTown(point: Point): Town | null {
+export function townAt(point: Point): TownRecord | null {
   let nearest: TownRecord | null = null;
   let least = Infinity;
   for (const cell of cellsWithin(point, NEAREST_TOWN_KM)) {
@@ -41,5 +41,10 @@ export function nearestTown(point: Point): Town | null {
       least = remoteness(town, km);
     }
   }
-  return nearest && toTown(nearest);
+  return nearest;
+}
+
+export function nearestTown(point: Point): Town | null {
+  const town = townAt(point);
+  return town && toTown(town);
 }

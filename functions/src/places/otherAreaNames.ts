@@ -1,3 +1,5 @@
+import { listOf } from './listOf';
+
 /** What people call countries and regions besides their standard English names, by area code. */
 export const OTHER_AREA_NAMES: Record<string, string[]> = {
   AE: ['UAE'],
@@ -40,6 +42,18 @@ export const OTHER_AREA_NAMES: Record<string, string[]> = {
   'CA.12': ['YT'],
   'CA.13': ['NT', 'NWT'],
   'CA.14': ['NU'],
+
+  // The gazetteer knows no counties, so each stands for its nation.
+  'GB.ENG':
+    listOf(`Bedfordshire, Berkshire, Buckinghamshire, Cambridgeshire, Cheshire, Cornwall, County Durham, Cumbria,
+    Derbyshire, Devon, Dorset, East Anglia, Essex, Gloucestershire, Hampshire, Herefordshire, Hertfordshire,
+    Isle of Wight, Kent, Lancashire, Leicestershire, Lincolnshire, Merseyside, Norfolk, Northamptonshire, Northumberland,
+    Nottinghamshire, Oxfordshire, Shropshire, Somerset, Staffordshire, Suffolk, Surrey, Sussex, East Sussex, West Sussex,
+    Tyne and Wear, Warwickshire, West Midlands, Wiltshire, Worcestershire, Yorkshire, East Yorkshire, North Yorkshire,
+    South Yorkshire, West Yorkshire`),
+  'GB.NIR': listOf('County Antrim, County Armagh, County Down, Fermanagh, County Tyrone'),
+  'GB.SCT': listOf('Aberdeenshire, Argyll, Ayrshire, Fife, Lanarkshire, Lothian, Perthshire, Renfrewshire'),
+  'GB.WLS': listOf('Anglesey, Carmarthenshire, Ceredigion, Glamorgan, Gwent, Gwynedd, Pembrokeshire, Powys'),
 
   // The Associated Press's abbreviations. Those made of initials ("N.Y.") read as the states' postal codes.
   'US.AL': ['Ala.'],

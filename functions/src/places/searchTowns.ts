@@ -9,11 +9,11 @@ const MAX_RESULTS = 12;
 /** A town whose whole name was typed outranks one that only starts that way, unless that one is this much bigger. */
 const WHOLE_NAME_BOOST = 50;
 
-/** A whole name or code means just that area ("IN" is not Indonesia); anything else may be the start of a name. */
+/** An abbreviation means just its areas ("IN" is not Indonesia); anything else may be the start of a name. */
 function areasMatching(typed: string): Set<string> {
   const whole = areasByName().get(typed);
-  const started = [...areasByName()].flatMap(([key, areas]) => (key.startsWith(typed) ? areas : []));
-  return new Set(whole && typed.length > 2 ? [...whole, ...started] : (whole ?? started));
+  if (whole?.abbreviated) return new Set(whole.areas);
+  return new Set([...areasByName()].flatMap(([key, { areas }]) => (key.startsWith(typed) ? areas : [])));
 }
 
 /** Reads the words after a town's name as its region, its country, or one and then the other. */

@@ -1,24 +1,16 @@
 import type { NewsPlace } from '@/domain/news/news';
 import type { NewsSource } from '@/domain/news/source';
-import { isOnEarth, type Point } from '@/domain/places/geo';
 import type { Topic } from '@/domain/topics';
-import { nearestTown } from '@/functions/src/places/gazetteer';
 
-import type { Article } from './article';
+import { readArticle, type Article } from './article';
+import { placeOf } from './placeOf';
 import { topicsOf } from './topicsOf';
-import { readPassage } from './words';
 
-function placeAt(point: Point): NewsPlace {
-  const town = nearestTown(point);
-  return { city: town?.city ?? null, country: town?.country ?? null, lat: point.lat, lng: point.lng };
-}
-
-/** What an article is about, best topic first, and where it happened. */
+/** What an article is about, best topic first, and where it happened. Either is left out rather than guessed. */
 export function tagArticle(
   article: Article,
   source: Pick<NewsSource, 'topic' | 'home'>,
 ): { topics: Topic[]; place: NewsPlace | null } {
-  const point = article.point && isOnEarth(article.point) ? article.point : source.home;
-  const text = { title: readPassage(article.title), summary: readPassage(article.summary) };
-  return { topics: topicsOf(article, text, source.topic), place: point ? placeAt(point) : null };
+  const text = readArticle(article);
+  return { topics: topicsOf(text, source.topic), place: placeOf(article, text, source.home) };
 }

@@ -1,11 +1,12 @@
 import { stemmer } from 'stemmer';
 
 import { TOPICS, type Topic } from '@/domain/topics';
+import { listOf } from '@/functions/src/places/listOf';
 import { once } from '@/functions/src/places/once';
 
 import { VOCABULARIES } from './vocabulary';
 import { FIGURES_OF_SPEECH } from './vocabulary/figuresOfSpeech';
-import { listOf, readPassage, type Passage, type Word } from './words';
+import { readPassage, type Passage, type Word } from './words';
 
 const TIERS = ['sure', 'likely', 'doubleNames', 'hints'] as const;
 export type Tier = (typeof TIERS)[number];

@@ -1,12 +1,12 @@
 import { distinct } from '@/domain/collections';
 import { TOPICS, type Topic } from '@/domain/topics';
+import { listOf } from '@/functions/src/places/listOf';
 import { foldName } from '@/functions/src/places/nameKey';
 import { once } from '@/functions/src/places/once';
 
-import type { Article, ArticleText } from './article';
+import type { ArticleText } from './article';
 import { findTerms, type TermMatch, type Tier } from './terms';
 import { VOCABULARIES } from './vocabulary';
-import { listOf, readPassage } from './words';
 
 const TIER_POINTS: Record<Tier, number> = { sure: 3.5, likely: 2, doubleNames: 1, hints: 1 };
 const SECTION_POINTS = 4;
@@ -18,7 +18,6 @@ const LEAD_NEEDED = 1;
 /** A further topic needs as much as one sure term gives, and half of what the best topic has. */
 const POINTS_FOR_FURTHER_TOPIC = TIER_POINTS.sure;
 const MAX_TOPICS = 3;
-const MAX_CATEGORIES = 12;
 
 interface Evidence {
   topic: Topic;
@@ -28,11 +27,6 @@ interface Evidence {
 const topicBySection = once(
   () => new Map(TOPICS.flatMap((topic) => listOf(VOCABULARIES[topic].sections).map((name) => [name, topic] as const))),
 );
-
-/** The folders of a link's path. The last part is the article's own name. */
-function foldersOf(url: string): string[] {
-  return URL.canParse(url) ? new URL(url).pathname.split('/').filter(Boolean).slice(0, -1) : [];
-}
 
 function sectionEvidence(names: string[]): Evidence[] {
   const topics = distinct(names.map((name) => topicBySection().get(foldName(name))));
@@ -66,10 +60,8 @@ function clearTopics(evidence: Evidence[]): Topic[] {
 }
 
 /** Best first, and none when the evidence is thin or divided. */
-export function topicsOf(article: Article, text: ArticleText, sourceTopic: Topic | undefined): Topic[] {
-  const categories = article.categories.slice(0, MAX_CATEGORIES);
-  const sections = [...categories.flatMap((category) => category.split(/[/>|:]/)), ...foldersOf(article.url)];
-  const besideHeadline = [text.summary, ...categories.map(readPassage)].flatMap(findTerms);
-  const evidence = [...sectionEvidence(sections), ...termEvidence(findTerms(text.title), besideHeadline)];
+export function topicsOf(text: ArticleText, sourceTopic: Topic | undefined): Topic[] {
+  const besideHeadline = [text.summary, ...text.keywords].flatMap(findTerms);
+  const evidence = [...sectionEvidence(text.sections), ...termEvidence(findTerms(text.title), besideHeadline)];
   return distinct([sourceTopic, ...clearTopics(evidence)]).slice(0, MAX_TOPICS);
 }

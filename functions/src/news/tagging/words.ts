@@ -51,11 +51,3 @@ export function readPassage(text: string): Passage {
   const capitals = long.filter((word) => word.capitalised).length;
   return { words, capitalsMarkNames: capitals < long.length * TITLE_CASE_SHARE };
 }
-
-/** The entries of a comma-separated list in a data file. */
-export function listOf(list: string): string[] {
-  return list
-    .split(',')
-    .map((entry) => entry.trim())
-    .filter(Boolean);
-}

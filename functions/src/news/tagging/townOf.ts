@@ -9,7 +9,7 @@ import { ANGLOPHONE_COUNTRIES } from './placeWords';
 const BOOST = {
   nearHome: 1000,
   inNamedRegion: 100,
-  nearNamedTown: 30,
+  nearNamedTown: 50,
   inNamedCountry: 30,
   inFiledArea: 20,
   capital: 3,
@@ -22,8 +22,11 @@ const NEAR_KM = 80;
 /** The gazetteer gives some small towns a population of 0. */
 const LEAST_POPULATION = 1000;
 
-/** The heaviest town must outweigh the next this many times over. */
-const LEAD_NEEDED = 20;
+/**
+ * The heaviest town must outweigh each rival this many times over. Even a small town has a paper that takes its name for
+ * granted, while a foreign one is seldom named in English without its country.
+ */
+const leadNeededOver = (rival: TownRecord): number => (ANGLOPHONE_COUNTRIES.has(rival.countryCode) ? 20 : 4);
 /** The vaguer the wording, the better known a town must be. */
 const WEIGHT_NEEDED: Record<Cue, { plain: number; doubtful: number }> = {
   qualified: { plain: 0, doubtful: 0 },
@@ -69,11 +72,12 @@ function weigh({ key, cue, towns }: Mention, context: Mentions, { home, filedUnd
 }
 
 function resolve(mention: Mention, context: Mentions, publisher: Publisher): TownRecord | null {
-  const [first, second] = weigh(mention, context, publisher).sort((a, b) => b.weight - a.weight);
+  const [first, ...rivals] = weigh(mention, context, publisher).sort((a, b) => b.weight - a.weight);
   const vague = mention.cue === 'none' || mention.cue === 'loose';
   const doubtful = mention.doubtful || (vague && context.namesakes.includes(mention.key));
   if (!first || first.weight < WEIGHT_NEEDED[mention.cue][doubtful ? 'doubtful' : 'plain']) return null;
-  return mention.cue === 'qualified' || first.weight >= LEAD_NEEDED * (second?.weight ?? 0) ? first.town : null;
+  const isClear = rivals.every(({ town, weight }) => first.weight >= weight * leadNeededOver(town));
+  return isClear || mention.cue === 'qualified' ? first.town : null;
 }
 
 /** The town that an article is most surely about, or null if none of its names is clear enough. */

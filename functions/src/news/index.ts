@@ -1,3 +1,7 @@
 import type { Feature } from '@/functions/src/core/feature';
 
-export const news: Feature = {};
+import { READ_EVERY_MINUTES, readNews } from './readNews';
+
+export const news: Feature = {
+  jobs: { readNews: { everyMinutes: READ_EVERY_MINUTES, memory: '1GiB', run: readNews } },
+};

@@ -1,0 +1,57 @@
+import { gunzipSync, gzipSync } from 'node:zlib';
+
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
+
+import { type DeskState, NewsDesk } from './desk/desk';
+
+const PARTS = 'newsWindow';
+/** A document holds 1 MiB. */
+const PART_BYTES = 1_000_000;
+
+interface Part {
+  revision: number;
+  bytes: Buffer;
+}
+
+/** The desk, and what is stored of it: gzipped JSON, cut into `newsWindow/0`, `newsWindow/1` and so on. */
+export interface PackedDesk {
+  desk: NewsDesk;
+  revision: number;
+  partCount: number;
+}
+
+export async function loadDesk(db: Firestore): Promise<PackedDesk> {
+  // One query sees one moment, so the parts belong together.
+  const { docs } = await db.collection(PARTS).get();
+  const parts = docs.sort((a, b) => Number(a.id) - Number(b.id)).map((part) => part.data() as Part);
+  if (!parts[0]) return { desk: new NewsDesk(), revision: 0, partCount: 0 };
+  const state = JSON.parse(gunzipSync(Buffer.concat(parts.map(({ bytes }) => bytes))).toString()) as DeskState;
+  return { desk: new NewsDesk(state), revision: parts[0].revision, partCount: parts.length };
+}
+
+/**
+ * Stores the desk and the writes of `alongside` as one commit. If another run has stored its own since this one was
+ * loaded, nothing is written and the result is null.
+ */
+export function saveDesk(
+  db: Firestore,
+  loaded: PackedDesk,
+  alongside: (tx: Transaction) => void,
+): Promise<PackedDesk | null> {
+  const packed = gzipSync(JSON.stringify(loaded.desk.state()));
+  const revision = loaded.revision + 1;
+  const partCount = Math.ceil(packed.length / PART_BYTES);
+  return db.runTransaction(async (tx) => {
+    const [head] = await tx.getAll(db.doc(`${PARTS}/0`), { fieldMask: ['revision'] });
+    if ((head?.get('revision') ?? 0) !== loaded.revision) return null;
+
+    for (let i = 0; i < Math.max(partCount, loaded.partCount); i += 1) {
+      const ref = db.doc(`${PARTS}/${i}`);
+      if (i < partCount)
+        tx.set(ref, { revision, bytes: packed.subarray(i * PART_BYTES, (i + 1) * PART_BYTES) } satisfies Part);
+      else tx.delete(ref);
+    }
+    alongside(tx);
+    return { desk: loaded.desk, revision, partCount };
+  });
+}

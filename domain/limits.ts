@@ -34,3 +34,6 @@ export const RATE_LIMITS = {
 } as const satisfies Record<string, RateLimit>;
 
 export type RateLimitedAct = keyof typeof RATE_LIMITS;
+
+/** Attempts made while online, after which a queued item shows as failed. */
+export const MAX_SEND_FAILURES = 3;

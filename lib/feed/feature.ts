@@ -1,0 +1,3 @@
+import type { AppFeature } from '@/lib/store/appFeature';
+
+export const feed: AppFeature = {};

@@ -1,9 +1,21 @@
-const { colors } = require('./lib/theme/tokens');
+const { colors, fontFaces, typeScale } = require('./lib/theme/tokens');
+
+const mapValues = (object, change) =>
+  Object.fromEntries(Object.entries(object).map(([key, value]) => [key, change(value)]));
 
 /** @type {import('tailwindcss').Config} */
 module.exports = {
   darkMode: 'class',
   content: { relative: true, files: ['./app/**/*.tsx', './components/**/*.{ts,tsx}'] },
   presets: [require('nativewind/preset')],
-  theme: { extend: { colors } },
+  // Otherwise a row that was tapped on a touch screen stays lit.
+  future: { hoverOnlyWhenSupported: true },
+  theme: {
+    colors: { ...colors, transparent: 'transparent' },
+    fontSize: mapValues(typeScale, (sizes) => sizes.map((size) => `${size}px`)),
+    extend: {
+      fontFamily: mapValues(fontFaces, (face) => [face, 'system-ui', 'sans-serif']),
+      maxWidth: { form: '460px', dialog: '440px', reading: '680px', grid: '1128px' },
+    },
+  },
 };

@@ -1,0 +1,27 @@
+import { DarkTheme, Stack, ThemeProvider, usePathname } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, useEffect } from 'react';
+
+import { STACK_OPTIONS } from '@/components/shell/stackOptions';
+import { ToastHost } from '@/components/shell/ToastHost';
+import { SheetHost } from '@/components/ui/SheetHost';
+import { closeSheet } from '@/components/ui/sheets';
+import { colors } from '@/lib/theme/tokens';
+
+export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
+
+const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.page } };
+
+export default function RootLayout(): ReactElement {
+  // A sheet belongs to the screen that opened it, and a browser's Back button can leave that screen.
+  const pathname = usePathname();
+  useEffect(() => closeSheet, [pathname]);
+
+  return (
+    <ThemeProvider value={THEME}>
+      <StatusBar style="light" />
+      <Stack screenOptions={STACK_OPTIONS} />
+      <SheetHost overlay={<ToastHost />} />
+    </ThemeProvider>
+  );
+}

@@ -27,7 +27,10 @@ const noFirebaseInViews = { regex: FIREBASE, message: 'Screens never call Fireba
 export default defineConfig(
   globalIgnores([
     '**/node_modules',
-    'dist',
+    '**/dist',
+    'tests/e2e/scratch',
+    'drizzle',
+
     '.dev',
     '**/.expo',
     '**/functions/lib',

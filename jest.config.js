@@ -51,7 +51,7 @@ module.exports = {
       roots: ['<rootDir>/tests'],
       testMatch: ['<rootDir>/tests/{console,dev,faults,functions,rules,scripts}/**/*.test.ts'],
       moduleNameMapper,
-      transform: { '\\.(tsx?|m?js)$': '<rootDir>/tests/support/esbuildTransform.js' },
+      transform: { '\\.(tsx?|m?js|sql)$': '<rootDir>/tests/support/esbuildTransform.js' },
       transformIgnorePatterns: untransformedExcept(SERVER_ESM),
       setupFilesAfterEnv: ['<rootDir>/tests/support/setupShared.ts', '<rootDir>/dev/emulatorEnv.ts'],
     },

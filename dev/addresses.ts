@@ -19,3 +19,7 @@ export const APP_URL = `http://localhost:${PORTS.app}`;
 export const CONSOLE_URL = `http://localhost:${PORTS.console}`;
 export const STAND_INS_URL = `http://${HOST}:${PORTS.standIns}`;
 export const FUNCTIONS_URL = `http://${HOST}:${PORTS.functions}/${PROJECT_ID}/us-central1`;
+
+export const FIREBASE_OPTIONS = { apiKey: 'emulated', projectId: PROJECT_ID };
+export const AUTH_URL = `http://${HOST}:${PORTS.auth}`;
+export const SIGN_IN_PROVIDER = { issuer: `${STAND_INS_URL}/oidc`, clientId: 'wrenwire', providerId: 'oidc.wrenwire' };

@@ -1,1 +1,21 @@
 import 'react-native-gesture-handler/jestSetup';
+
+jest.mock('expo-crypto', () => ({
+  ...jest.requireActual('expo-crypto'),
+  randomUUID: () => require('node:crypto').randomUUID(),
+}));
+jest.mock('expo-glass-effect', () => ({
+  GlassView: require('react-native').View,
+  isLiquidGlassAvailable: () => false,
+}));
+
+// Nothing has a size in Jest, and the list draws only the rows that fit.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const box = (height: number) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: box(844),
+    measureFirstChildLayout: box(844),
+    measureItemLayout: box(60),
+  };
+});

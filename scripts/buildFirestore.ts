@@ -1,0 +1,3 @@
+import { writeFirestoreFiles } from './support/firestoreFiles';
+
+writeFirestoreFiles();

@@ -1,0 +1,26 @@
+import type { RankFactors } from './ranking';
+
+export const FEED_SECTIONS = ['forYou', 'following'] as const;
+
+export type FeedSection = (typeof FEED_SECTIONS)[number];
+
+/** One place in a feed. The item itself travels in a `Bundle`. */
+export interface FeedRow {
+  kind: 'chirp' | 'news';
+  /** A Chirp's id, never a repost's; or a cluster's. */
+  id: string;
+  /** The person whose repost brings the Chirp here. */
+  repostedById?: string;
+  /** In For you: what it was ranked by. */
+  factors?: RankFactors;
+}
+
+/** Two rows with one key are the same item, which a feed shows once. */
+export function rowKey({ kind, id }: Pick<FeedRow, 'kind' | 'id'>): string {
+  return `${kind}:${id}`;
+}
+
+export function withoutRepeats(rows: readonly FeedRow[]): FeedRow[] {
+  const seen = new Set<string>();
+  return rows.filter((row) => !seen.has(rowKey(row)) && seen.add(rowKey(row)));
+}

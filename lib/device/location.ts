@@ -2,19 +2,13 @@ import * as Location from 'expo-location';
 
 import type { Point } from '@/domain/places/geo';
 import { SECOND_MS } from '@/domain/time';
+import { withTimeout } from '@/lib/firebase/timeout';
 
 /** A browser's prompt can be ignored for ever, and its answer also waits for a first position. */
 const PROMPT_TIMEOUT_MS = 15 * SECOND_MS;
 const POSITION_TIMEOUT_MS = 8 * SECOND_MS;
 
-export type LocationFailure = 'refused' | 'slow' | 'unavailable';
-
-function within<Value>(ms: number, pending: Promise<Value>): Promise<Value | 'slow'> {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => resolve('slow'), ms);
-    pending.then(resolve, reject).finally(() => clearTimeout(timer));
-  });
-}
+export type LocationFailure = 'refused' | 'unavailable';
 
 /** About a kilometre: enough to find a town, and too coarse to find a house. */
 function blur(degrees: number): number {
@@ -33,15 +27,12 @@ export async function isLocationAllowed(): Promise<boolean> {
 /** Roughly where the device is, asking for permission if need be. It always settles, and never rejects. */
 export async function readRoughPosition(): Promise<Point | LocationFailure> {
   try {
-    const permission = await within(PROMPT_TIMEOUT_MS, Location.requestForegroundPermissionsAsync());
-    if (permission === 'slow') return 'slow';
+    const permission = await withTimeout(Location.requestForegroundPermissionsAsync(), PROMPT_TIMEOUT_MS);
     if (permission.status !== Location.PermissionStatus.GRANTED) return 'refused';
 
-    const position = await within(
-      POSITION_TIMEOUT_MS,
-      Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Low }),
-    );
-    return position === 'slow' ? 'slow' : { lat: blur(position.coords.latitude), lng: blur(position.coords.longitude) };
+    const position = Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Low });
+    const { coords } = await withTimeout(position, POSITION_TIMEOUT_MS);
+    return { lat: blur(coords.latitude), lng: blur(coords.longitude) };
   } catch {
     return 'unavailable';
   }

@@ -21,3 +21,14 @@ export interface User {
 }
 
 export const DELETED_USER_NAME = 'Deleted user';
+
+export const BADGE_LABELS: Record<Badge, string> = {
+  journalist: 'Journalist',
+  organization: 'Organization',
+  business: 'Business',
+  official: 'Official account',
+};
+
+export function nameOf(user: Pick<User, 'displayName' | 'deleted'>): string {
+  return user.deleted ? DELETED_USER_NAME : user.displayName;
+}

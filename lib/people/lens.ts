@@ -4,8 +4,10 @@ import { createLens, type Lens } from '@/domain/people/lens';
 import { selectCircle, selectViewerId } from '@/lib/account/sessionSlice';
 import type { RootState } from '@/lib/store/store';
 
+import { selectBlockedIds } from './blocks';
+
 /** The one filter that every list in the app passes its items through, loaded or saved. */
 export const selectLens: (state: RootState) => Lens = createSelector(
-  [selectViewerId, selectCircle],
-  (viewerId, circle) => createLens(viewerId, circle, Date.now()),
+  [selectViewerId, selectCircle, selectBlockedIds],
+  (viewerId, circle, blocked) => createLens(viewerId, { ...circle, blocked }, Date.now()),
 );

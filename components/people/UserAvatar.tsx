@@ -1,0 +1,10 @@
+import { memo, type ReactElement } from 'react';
+
+import { Avatar } from '@/components/ui/Avatar';
+import { useUser } from '@/lib/people/users';
+
+export const UserAvatar = memo(function UserAvatar({ userId, size }: { userId: string; size?: number }): ReactElement {
+  const user = useUser(userId);
+  const shown = user?.deleted ? undefined : user;
+  return <Avatar name={shown?.displayName ?? ''} size={size} />;
+});

@@ -1,3 +1,5 @@
 import type { AppFeature } from '@/lib/store/appFeature';
 
-export const chat: AppFeature = {};
+import { messageCourier } from './sendMessage';
+
+export const chat: AppFeature = { couriers: { message: messageCourier } };

@@ -90,7 +90,7 @@ export default defineConfig(
   layer('db', ['domain'], [{ regex: FIREBASE, message: 'db/ is the device’s own storage.' }]),
   layer('domain', [], [{ regex: `${FIREBASE}|^(react|expo|@expo|node:)`, message: 'domain/ is pure TypeScript.' }]),
   layer('functions', ['domain']),
-  layer('console', ['domain', 'lib/theme/tokens']),
+  layer('console', ['domain', 'lib/theme/tokens', 'lib/theme/mark', 'lib/format']),
   {
     files: ['index.ts'],
     rules: { 'no-restricted-imports': ['error', { patterns: [{ regex: '(^|/)(dev|tests)/' }] }] },

@@ -21,11 +21,12 @@ export interface RateLimit {
   windowMs: number;
 }
 
-/** Rolling windows. The first three refuse the item; past any other, the account's writes pause. */
+/** Rolling windows. The first four refuse the item; past any other, the account's writes pause. */
 export const RATE_LIMITS = {
   chirp: { max: 30, windowMs: HOUR_MS },
   story: { max: 20, windowMs: DAY_MS },
   reel: { max: 10, windowMs: DAY_MS },
+  newsPush: { max: 3, windowMs: DAY_MS },
   repost: { max: 200, windowMs: HOUR_MS },
   message: { max: 300, windowMs: 5 * MINUTE_MS },
   follow: { max: 400, windowMs: HOUR_MS },

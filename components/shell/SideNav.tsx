@@ -16,7 +16,9 @@ import { routes } from '@/domain/routes';
 import { type Destination, SIDE_DESTINATIONS, useUnread } from './destinations';
 
 function SideLink({ destination, labelled }: { destination: Destination; labelled: boolean }): ReactElement {
-  const active = usePathname() === destination.href;
+  const path = usePathname();
+  const active =
+    path === destination.href || (destination.section !== undefined && path.startsWith(destination.section));
   const { count, label } = useUnread(destination);
   return (
     <Tap

@@ -9,13 +9,22 @@ export interface Destination {
   icon: IconName;
   activeIcon: IconName;
   badge?: keyof Badges;
+  /** The start of other paths that belong to it. */
+  section?: string;
 }
 
 /** By the name of each tab's route file. */
 export const TABS = {
   index: { title: 'Feed', href: routes.feed, icon: 'newspaper-variant-outline', activeIcon: 'newspaper-variant' },
   reels: { title: 'Reels', href: routes.reels, icon: 'play-box-multiple-outline', activeIcon: 'play-box-multiple' },
-  chats: { title: 'Chats', href: routes.chats, icon: 'chat-outline', activeIcon: 'chat', badge: 'chats' },
+  chats: {
+    title: 'Chats',
+    href: routes.chats,
+    icon: 'chat-outline',
+    activeIcon: 'chat',
+    badge: 'chats',
+    section: '/chat/',
+  },
   notifications: {
     title: 'Notifications',
     href: routes.notifications,
@@ -34,7 +43,7 @@ export const SIDE_DESTINATIONS: readonly Destination[] = [
   TABS.chats,
   TABS.notifications,
   TABS.profile,
-  { title: 'Settings', href: routes.settings, icon: 'cog-outline', activeIcon: 'cog' },
+  { title: 'Settings', href: routes.settings, icon: 'cog-outline', activeIcon: 'cog', section: '/settings/' },
 ];
 
 export function useUnread({ title, badge }: Destination): { count: number; label: string } {

@@ -17,6 +17,7 @@ export function startEmulators({ functions, keepData }: { functions: boolean; ke
   return startService({
     name: 'emulators',
     command: 'firebase',
+    cwd: statePath(),
     args: [
       ...['emulators:start', '--config', emulatorConfigFile(), '--project', PROJECT_ID],
       ...['--only', functions ? 'auth,firestore,functions' : 'auth,firestore'],

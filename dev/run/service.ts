@@ -15,6 +15,7 @@ interface Service {
   name: string;
   command: string;
   args: string[];
+  cwd: string;
   env: Record<string, string>;
   /** The line by which it says that it is up. */
   ready: RegExp;
@@ -23,13 +24,13 @@ interface Service {
 }
 
 /** Starts a program that lasts until the run ends, and resolves once it is up. */
-export function startService({ name, command, args, env, ready, echo }: Service): Promise<void> {
+export function startService({ name, command, args, cwd, env, ready, echo }: Service): Promise<void> {
   endOfRun.throwIfAborted();
   const logFile = statePath(`${name}.log`);
   const log = createWriteStream(logFile);
   // In a group of its own, so that it gets one interrupt, from us: a second makes the Firebase CLI quit without saving.
   const child = spawn(command, args, {
-    cwd: statePath(),
+    cwd,
     env: { ...process.env, ...env },
     detached: true,
     stdio: ['ignore', 'pipe', 'pipe'],

@@ -74,6 +74,7 @@ async function startDevServer(): Promise<void> {
   await startService({
     name: 'expo',
     command: localTool('expo'),
+    cwd: fromRoot(),
     args: ['start', fromRoot('dev'), '--port', String(PORTS.app), isOpenToLan() ? '--lan' : '--localhost'],
     // In one bundle, every screen can still be opened after the browser has gone offline.
     env: { ...EXPO_ENV, EXPO_NO_METRO_LAZY: '1', BROWSER: 'none' },

@@ -16,6 +16,8 @@ import { toastError } from './toastsSlice';
 export interface Runtime extends Omit<AppServices, 'firebase'>, FirebaseConnection {
   local: LocalStore;
   outbox: Outbox;
+  /** Calls `listener` after every change to the store. */
+  subscribe(listener: () => void): () => void;
   loadFeatures(): Promise<readonly AppFeature[]>;
 }
 
@@ -58,7 +60,14 @@ export function createAppStore(
     onUnsaved: (): void =>
       void store.dispatch(toastError('Couldn’t save that on this device. Keep Wrenwire open until it’s sent.')),
   });
-  const runtime: Runtime = { ...services, ...firebase, local, outbox, loadFeatures };
+  const runtime: Runtime = {
+    ...services,
+    ...firebase,
+    local,
+    outbox,
+    loadFeatures,
+    subscribe: (listener) => store.subscribe(listener),
+  };
 
   const store: AppStore = {
     ...configureStore({

@@ -17,3 +17,12 @@ export interface ReportedContent {
   /** What it answered or followed, oldest first. */
   context: { authorId: string; text: string }[];
 }
+
+export const TARGET_NOUNS: Record<ReportTargetType, string> = {
+  chirp: 'Chirp',
+  user: 'profile',
+  message: 'message',
+  story: 'Story',
+  reel: 'Reel',
+  comment: 'comment',
+};

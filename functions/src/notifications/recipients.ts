@@ -1,0 +1,43 @@
+import type { Standing } from '@/domain/account/account';
+import { isSwitchedOn, NOTIFICATION_KINDS, type NotificationSettings } from '@/domain/notifications/kinds';
+import { type Circle, EMPTY_CIRCLE } from '@/domain/people/circle';
+import { createLens } from '@/domain/people/lens';
+import { readDocs } from '@/functions/src/core/documents';
+import type { ServerContext } from '@/functions/src/core/feature';
+import { areBlocked } from '@/functions/src/people/circle';
+
+import type { Notice } from './notify';
+
+async function readByPerson<Doc>({ db }: ServerContext, collection: string, uids: string[]): Promise<Map<string, Doc>> {
+  const docs = await readDocs<Doc & { id: string }>(db, collection, uids);
+  return new Map(docs.map((doc) => [doc.id, doc]));
+}
+
+/** Those of `userIds` who have an account, have the notice's switch on, and whose lens lets it through. */
+export async function willingRecipients(
+  ctx: ServerContext,
+  { type, actorId, subject }: Notice,
+  userIds: readonly string[],
+): Promise<string[]> {
+  const others = userIds.filter((uid) => uid !== actorId);
+  const [standings, settings, circles] = await Promise.all([
+    readByPerson<Standing>(ctx, 'accounts', others),
+    readByPerson<NotificationSettings>(ctx, 'notificationSettings', others),
+    readByPerson<Circle>(ctx, 'circles', others),
+  ]);
+  const now = ctx.clock.now();
+
+  const willing = [...standings.keys()].filter((uid) => {
+    const lens = createLens(uid, { ...EMPTY_CIRCLE, ...circles.get(uid) }, now);
+    return (
+      standings.get(uid)?.state !== 'deleted' &&
+      isSwitchedOn(settings.get(uid), NOTIFICATION_KINDS[type].switch) &&
+      lens({ authorId: actorId, ...subject })
+    );
+  });
+  if (!actorId) return willing;
+
+  // A circle hears of a block a moment after it is made.
+  const blocked = await Promise.all(willing.map((uid) => areBlocked(ctx.db, uid, actorId)));
+  return willing.filter((_, index) => !blocked[index]);
+}

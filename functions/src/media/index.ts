@@ -1,3 +1,13 @@
 import type { Feature } from '@/functions/src/core/feature';
 
-export const media: Feature = {};
+import { onRemovalQueued, removeAllMediaOf, retryRemovals } from './removals';
+import { sweepOrphans } from './sweepOrphans';
+
+export const media: Feature = {
+  triggers: { onRemovalQueued },
+  jobs: {
+    retryMediaRemovals: { everyMinutes: 5, run: retryRemovals },
+    sweepOrphanedMedia: { everyMinutes: 60, run: sweepOrphans },
+  },
+  erase: removeAllMediaOf,
+};

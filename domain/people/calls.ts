@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { Bundle } from '@/domain/bundle';
-import { idSchema, type NoInput, timeSchema } from '@/domain/schemas';
+import { idSchema, type NoInput } from '@/domain/schemas';
 
 const MAX_HANDLE_INPUT = 100;
 
@@ -9,9 +9,9 @@ export const getProfileSchema = z.object({ handle: z.string().max(MAX_HANDLE_INP
 
 export const otherPersonSchema = z.object({ userId: idSchema });
 
-const tieCursorSchema = z.object({ createdAt: timeSchema, id: idSchema });
+const tieCursorSchema = z.object({ seconds: z.uint32(), nanoseconds: z.uint32().lt(1e9), id: idSchema });
 
-/** The last follow or block of a page. */
+/** The last follow or block of a page, by its exact time: it may be gone when the next page is asked for. */
 export type TieCursor = z.infer<typeof tieCursorSchema>;
 
 export const listBlockedSchema = z.object({ cursor: tieCursorSchema.nullable() });

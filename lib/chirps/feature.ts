@@ -1,3 +1,5 @@
 import type { AppFeature } from '@/lib/store/appFeature';
 
-export const chirps: AppFeature = {};
+import { chirpCourier, deletionCourier } from './couriers';
+
+export const chirps: AppFeature = { couriers: { chirp: chirpCourier, chirpDeletion: deletionCourier } };

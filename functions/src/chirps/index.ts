@@ -1,3 +1,15 @@
 import type { Feature } from '@/functions/src/core/feature';
 
-export const chirps: Feature = {};
+import { admitChirps } from './admission';
+import { countLikes, countRepliesAndReposts } from './counters';
+import { eraseChirps } from './erase';
+import { sweepChirps } from './sweep';
+import { deleteChirp, moderatedChirp } from './withdrawal';
+
+export const chirps: Feature = {
+  calls: { deleteChirp },
+  triggers: { admitChirps, countRepliesAndReposts, countLikes },
+  jobs: { sweepChirps },
+  moderated: { chirp: moderatedChirp },
+  erase: eraseChirps,
+};

@@ -1,0 +1,62 @@
+import type { Chirp } from '@/domain/chirps/chirp';
+import { chirpMarks } from '@/domain/chirps/marks';
+import { type ChirpDocument, isAdmitted } from '@/domain/chirps/submission';
+import { chunk, distinct, MAX_IN_VALUES } from '@/domain/collections';
+import { Refusal } from '@/domain/refusal';
+import { selectViewerId } from '@/lib/account/sessionSlice';
+import type { Documents } from '@/lib/firebase/documents';
+import { ensureUsers } from '@/lib/people/users';
+import { bundleReceived } from '@/lib/store/actions';
+import type { AppThunk } from '@/lib/store/store';
+
+const MARK_KINDS = [
+  { collection: 'likes', owner: 'userId', target: 'targetId' },
+  { collection: 'chirps', owner: 'authorId', target: 'repostOfId' },
+];
+
+async function fetchMarks(documents: Documents, viewerId: string, ids: string[]): Promise<Record<string, boolean>> {
+  const queries = chunk(ids, MAX_IN_VALUES).flatMap((someIds) =>
+    MARK_KINDS.map(async ({ collection, owner, target }) => {
+      const where = [[owner, '==', viewerId] as const, [target, 'in', someIds] as const];
+      return (await documents.list<{ id: string }>({ collection, where })).map(({ id }) => `${collection}/${id}`);
+    }),
+  );
+  return chirpMarks(viewerId, ids, (await Promise.all(queries)).flat());
+}
+
+/** Null if there is no such Chirp. The id may come from a link, and so be anything. */
+export async function fetchChirp(documents: Documents, id: string): Promise<Chirp | null> {
+  if (!/^[A-Za-z0-9]\w{0,299}$/.test(id)) return null;
+  try {
+    const document = await documents.get<ChirpDocument>(`chirps/${id}`);
+    return isAdmitted(document) ? document : null;
+  } catch (error) {
+    if (error instanceof Refusal) return null;
+    throw error;
+  }
+}
+
+/** Stores Chirps that the app has read by itself, together with reposts' originals, authors and the viewer's marks. */
+export const storeChirps =
+  (listed: Chirp[], needsMarks: (chirpId: string) => boolean = () => true): AppThunk<Promise<void>> =>
+  async (dispatch, getState, { documents }) => {
+    const viewerId = selectViewerId(getState());
+    const askedAt = Date.now();
+    const originalIds = distinct(listed.map(({ repostOfId }) => repostOfId));
+    const chirps = distinct([...listed, ...(await Promise.all(originalIds.map((id) => fetchChirp(documents, id))))]);
+    const markableIds = distinct(chirps.map(({ id, repostOfId }) => repostOfId ?? id)).filter(needsMarks);
+    const [marks] = await Promise.all([
+      fetchMarks(documents, viewerId, markableIds),
+      dispatch(ensureUsers(chirps.map(({ authorId }) => authorId))),
+    ]);
+    if (viewerId === selectViewerId(getState())) dispatch(bundleReceived({ chirps, marks }, askedAt));
+  };
+
+/** Fetches and stores one Chirp. Resolves to whether there is one. */
+export const loadChirp =
+  (id: string): AppThunk<Promise<boolean>> =>
+  async (dispatch, _getState, { documents }) => {
+    const chirp = await fetchChirp(documents, id);
+    if (chirp) await dispatch(storeChirps([chirp]));
+    return chirp !== null;
+  };

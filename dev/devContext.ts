@@ -21,7 +21,7 @@ export function devContext(): ServerContext {
   context = createServerContext(app, {
     clock: movableClock,
     newsSources: DEV_NEWS_SOURCES,
-    media: createDiskMediaStore(movableClock),
+    media: createDiskMediaStore(),
     push: createLocalPushSender(getFirestore(app)),
   });
   return context;

@@ -42,6 +42,16 @@ function declaredKeys({ indexes, fieldOverrides }: IndexFile): Set<string> {
   return new Set([...indexes, ...singleField].map(keyOf));
 }
 
+/** Equality filters on the keys of one map, which Firestore serves by merging the map's single-field indexes. */
+function isMapMerge({ collectionGroup, fields }: CompositeIndex, { fieldOverrides }: IndexFile): boolean {
+  return fieldOverrides.some(
+    (map) =>
+      map.collectionGroup === collectionGroup &&
+      map.indexes.some(({ order }) => order === 'ASCENDING') &&
+      fields.every(({ fieldPath, order }) => order === 'ASCENDING' && fieldPath.startsWith(`${map.fieldPath}.`)),
+  );
+}
+
 /**
  * The indexes that a project's queries have needed and that are not declared, as JSON to paste. The emulator enforces
  * none, but reports them. Its report doesn't tell equality from ascending order, so both must be declared.
@@ -52,9 +62,10 @@ export async function missingIndexes(projectId: string): Promise<string[]> {
   );
   if (!response.ok) throw new Error(`The emulator's index report answered ${response.status}.`);
   const { reports = [] } = (await response.json()) as { reports?: UsageReport[] };
-  const declared = declaredKeys(joinedIndexes());
+  const file = joinedIndexes();
+  const declared = declaredKeys(file);
   return reports
     .map(asDeclared)
-    .filter((index) => !declared.has(keyOf(index)))
+    .filter((index) => !declared.has(keyOf(index)) && !isMapMerge(index, file))
     .map((index) => JSON.stringify(index));
 }

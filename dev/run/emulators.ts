@@ -27,6 +27,8 @@ export function startEmulators({ functions, keepData }: { functions: boolean; ke
       ...(keepData && hasSavedData() ? ['--import', savedData()] : []),
     ],
     env: {
+      // The CLI asks npm for the newest functions SDK at every load, which takes 10 s with no network.
+      npm_config_offline: 'true',
       JAVA_TOOL_OPTIONS: '-Xmx2g',
       TMPDIR: statePath('tmp'),
       WRENWIRE_STATE: statePath(),

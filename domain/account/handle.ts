@@ -13,3 +13,7 @@ export function handleProblem(handle: string): string | null {
   // A handle is a document id, and Firestore keeps these for itself.
   return /^__.*__$/.test(handle) ? 'That handle is reserved. Try another.' : null;
 }
+
+export function handleTaken(handle: string): string {
+  return `@${handle} is taken. Try another.`;
+}

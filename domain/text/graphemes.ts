@@ -1,5 +1,5 @@
 // Hermes has no Intl.Segmenter, and app and server must count alike.
-import { countGraphemes as countClusters } from 'unicode-segmenter/grapheme';
+import { countGraphemes as countClusters, splitGraphemes } from 'unicode-segmenter/grapheme';
 
 import { MAX_BYTES_PER_CHAR } from '@/domain/limits';
 
@@ -20,4 +20,8 @@ export function fitsLimit(text: string, maxChars: number): boolean {
   return (
     text.length <= maxBytes && new TextEncoder().encode(text).length <= maxBytes && countGraphemes(text) <= maxChars
   );
+}
+
+export function firstGraphemes(text: string, count: number): string {
+  return [...splitGraphemes(tidyText(text))].slice(0, count).join('');
 }

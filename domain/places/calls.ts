@@ -2,8 +2,6 @@ import { z } from 'zod';
 
 import { MAX_TOWN_QUERY_LENGTH, type Town } from './place';
 
-export const townIdSchema = z.number().int().positive();
-
 export const searchTownsSchema = z.object({
   query: z.string().max(MAX_TOWN_QUERY_LENGTH, `Use at most ${MAX_TOWN_QUERY_LENGTH} characters.`),
 });

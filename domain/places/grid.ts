@@ -1,13 +1,13 @@
 import { distanceKm, type Point } from './geo';
 
 // The Earth is cut into rows, and each row into as many cells as keep them about square. Geohash cells narrow towards
-// the poles, where thousands of them would be needed to cover a circle that a few dozen of these cover anywhere.
-const CELL_DEGREES = 0.2;
+// the poles, where thousands of them would be needed to cover a circle that about ninety of these cover anywhere.
+const CELL_DEGREES = 0.1;
 const ROWS = 180 / CELL_DEGREES;
 /** A little under the true figure, so that rounding can only add a cell and never lose one. */
 const KM_PER_DEGREE = 111;
 /** No part of a cell is further than this from its centre, even in the wedges that meet at a pole. */
-const CELL_REACH_KM = 18;
+const CELL_REACH_KM = 9;
 
 const toRadians = (degrees: number): number => (degrees * Math.PI) / 180;
 const toDegrees = (radians: number): number => (radians * 180) / Math.PI;
@@ -41,8 +41,7 @@ export function cellOf({ lat, lng }: Point): string {
   return `${row}:${unwrappedColumn(lng, columns) % columns}`;
 }
 
-/** Every cell that has some part within `radiusKm` of `centre`, and at most a thin ring more. */
-export function cellsWithin(centre: Point, radiusKm: number): string[] {
+function cellsCentredWithin(centre: Point, radiusKm: number): string[] {
   const latReach = radiusKm / KM_PER_DEGREE;
   const reach = lngReach(centre, latReach);
   const cells = new Set<string>();
@@ -52,8 +51,18 @@ export function cellsWithin(centre: Point, radiusKm: number): string[] {
     for (let step = unwrappedColumn(centre.lng - reach, columns); step <= last; step++) {
       const column = (step + columns) % columns;
       const middle = { lat: latOfRow(row), lng: ((column + 0.5) / columns) * 360 - 180 };
-      if (distanceKm(centre, middle) <= radiusKm + CELL_REACH_KM) cells.add(cellOf(middle));
+      if (distanceKm(centre, middle) <= radiusKm) cells.add(cellOf(middle));
     }
   }
   return [...cells];
+}
+
+/** Cells that between them hold all of a circle. */
+export function cellsCovering(centre: Point, radiusKm: number): string[] {
+  return cellsCentredWithin(centre, radiusKm + CELL_REACH_KM);
+}
+
+/** Cells of which no part is outside a circle. */
+export function cellsInside(centre: Point, radiusKm: number): string[] {
+  return cellsCentredWithin(centre, radiusKm - CELL_REACH_KM);
 }

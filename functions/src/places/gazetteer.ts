@@ -1,5 +1,5 @@
 import { distanceKm, type Point } from '@/domain/places/geo';
-import { cellsWithin } from '@/domain/places/grid';
+import { cellsCovering } from '@/domain/places/grid';
 import type { Town } from '@/domain/places/place';
 
 import { countryName, regionName } from './areas';
@@ -18,13 +18,20 @@ export function townById(townId: number): Town | null {
   return town ? toTown(town) : null;
 }
 
+export function townsWithin(centre: Point, km: number): TownRecord[] {
+  return cellsCovering(centre, km)
+    .flatMap((cell) => townsByCell().get(cell) ?? [])
+    .filter((town) => distanceKm(centre, town) <= km);
+}
+
 /** The gazetteer has no boundaries, so a town is taken to be a disc that fits its people. */
 function radiusKm({ population }: TownRecord): number {
   return Math.sqrt(population / PEOPLE_PER_SQUARE_KM / Math.PI);
 }
 
 /** From -1 at a town's centre to 0 at its edge, and from there on the kilometres beyond that edge. */
-function remoteness(town: TownRecord, km: number): number {
+function remoteness(town: TownRecord, point: Point): number {
+  const km = distanceKm(town, point);
   const radius = radiusKm(town);
   return km < radius ? km / radius - 1 : km - radius;
 }
@@ -32,14 +39,9 @@ function remoteness(town: TownRecord, km: number): number {
 /** The town that a point is in, or else the one whose edge is closest: a suburb is its city, not the next village. */
 export function townAt(point: Point): TownRecord | null {
   let nearest: TownRecord | null = null;
-  let least = Infinity;
-  for (const cell of cellsWithin(point, NEAREST_TOWN_KM)) {
-    for (const town of townsByCell().get(cell) ?? []) {
-      const km = distanceKm(point, town);
-      if (town.kind === 'neighbourhood' || km > NEAREST_TOWN_KM || remoteness(town, km) >= least) continue;
-      nearest = town;
-      least = remoteness(town, km);
-    }
+  for (const town of townsWithin(point, NEAREST_TOWN_KM)) {
+    if (town.kind === 'neighbourhood') continue;
+    if (!nearest || remoteness(town, point) < remoteness(nearest, point)) nearest = town;
   }
   return nearest;
 }

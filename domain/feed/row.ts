@@ -1,8 +1,12 @@
 import type { RankFactors } from './ranking';
 
-export const FEED_SECTIONS = ['forYou', 'following'] as const;
+export type FeedSection = 'forYou' | 'following';
 
-export type FeedSection = (typeof FEED_SECTIONS)[number];
+/** The lists that the device keeps, to show offline and at start, and how many rows of each. */
+export const SAVED_LISTS = ['forYou', 'following', 'local'] as const;
+export const SAVED_ROWS = 100;
+
+export type SavedList = (typeof SAVED_LISTS)[number];
 
 /** One place in a feed. The item itself travels in a `Bundle`. */
 export interface FeedRow {

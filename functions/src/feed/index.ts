@@ -1,3 +1,11 @@
 import type { Feature } from '@/functions/src/core/feature';
 
-export const feed: Feature = {};
+import { packPool } from './packedPool';
+import { readFeed } from './readFeed';
+import { noteUndoneRepost } from './undoneReposts';
+
+export const feed: Feature = {
+  calls: { readFeed },
+  triggers: { noteUndoneRepost },
+  jobs: { packFeedPool: { everyMinutes: 5, memory: '1GiB', run: packPool } },
+};

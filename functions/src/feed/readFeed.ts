@@ -1,0 +1,35 @@
+import { readFeedSchema } from '@/domain/feed/calls';
+import { PAGE_SIZE } from '@/domain/limits';
+import type { Callable } from '@/functions/src/core/feature';
+
+import { newInFollowing, selectFollowing } from './following';
+import { forYouStart, newForYou, selectForYou } from './forYou';
+import { readWithdrawn } from './lookUp';
+import { pageContents } from './pageContents';
+import { startReading } from './reading';
+
+const FIND_NEW = { forYou: newForYou, following: newInFollowing };
+
+export const readFeed: Callable<'readFeed'> = {
+  access: 'member',
+  input: readFeedSchema,
+  // While it starts again from a pack, an instance holds two pools and the pack's text.
+  memory: '1GiB',
+  async run(ctx, uid, request) {
+    const reading = await startReading(ctx, uid);
+    const loadedAt = reading.now;
+    if (request.check) {
+      const arrivals = FIND_NEW[request.section](reading, request.newSince ?? loadedAt, PAGE_SIZE + 1);
+      const withdrawn = await readWithdrawn(
+        ctx.db,
+        request.check.chirpIds.filter((id) => !reading.pool.posts.has(id)),
+      );
+      return { rows: [], bundle: { chirps: [...withdrawn.values()] }, next: null, loadedAt, newCount: arrivals.length };
+    }
+    const { picks, next } =
+      request.section === 'forYou'
+        ? selectForYou(reading, request.cursor ?? forYouStart(reading, request.newSince))
+        : await selectFollowing(reading, request.cursor ?? null);
+    return { ...(await pageContents(reading, picks)), next, loadedAt, newCount: 0 };
+  },
+};

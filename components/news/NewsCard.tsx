@@ -1,7 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Age } from '@/components/shell/Age';
 import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
 import { openMenu, type SheetAction } from '@/components/ui/sheets';
@@ -15,6 +14,7 @@ import { TOPIC_LOOK } from '@/lib/theme/topicLook';
 
 import { NewsFacts } from './NewsFacts';
 import { NewsPicture } from './NewsPicture';
+import { SourceLine } from './SourceLine';
 
 const NO_TOPIC = { icon: 'newspaper-variant-outline', color: 'soft' } as const;
 
@@ -49,12 +49,7 @@ export const NewsCard = memo(function NewsCard({
       <Tap href={routes.news(clusterId)} feel={null} className="flex-row gap-3 px-4 py-3 web:hover:bg-white/[0.03]">
         <IconTile size={40} {...(topic ? TOPIC_LOOK[topic] : NO_TOPIC)} />
         <View className="flex-1 gap-1.5">
-          <View className="flex-row items-center gap-1 pr-8">
-            <Txt variant="small" weight="strong" color="soft" numberOfLines={1} className="shrink">
-              {cluster.domain}
-            </Txt>
-            <Age time={cluster.latestAt} prefix="· " />
-          </View>
+          <SourceLine domain={cluster.domain} time={cluster.latestAt} />
           <View className="flex-row gap-3">
             <Txt variant="control" directionOf={cluster.title} numberOfLines={5} className="flex-1">
               {cluster.title}

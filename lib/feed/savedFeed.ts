@@ -1,20 +1,80 @@
 import type { Bundle } from '@/domain/bundle';
-import { FEED_SECTIONS, type FeedRow, type FeedSection, withoutRepeats } from '@/domain/feed/row';
+import { type FeedRow, SAVED_LISTS, type SavedList, withoutRepeats } from '@/domain/feed/row';
+import { selectViewerId } from '@/lib/account/sessionSlice';
+import type { Stop } from '@/lib/firebase/documents';
 import { restoreBundle } from '@/lib/store/entities';
 import type { AppThunk } from '@/lib/store/store';
+
+import { selectListedRows, selectRowBundle } from './rows';
+import { rowsRestored, selectSavedList } from './savedRowsSlice';
+
+/** Changes that come within this time are saved together. */
+const SAVE_AFTER_MS = 200;
 
 interface SavedItem {
   row: FeedRow;
   bundle: Bundle;
 }
 
-const listName = (section: FeedSection): string => `feed:${section}`;
+const storageKey = (list: SavedList): string => `feed:${list}`;
 
-/** The rows saved on this device, each once, with what they need put back in the store. Filter them through the lens. */
-export const restoreSavedFeed =
-  (sections: readonly FeedSection[] = FEED_SECTIONS): AppThunk<Promise<FeedRow[]>> =>
-  async (dispatch, _getState, { local }) => {
-    const saved = (await Promise.all(sections.map((section) => local.readList<SavedItem>(listName(section))))).flat();
-    saved.forEach(({ bundle }) => dispatch(restoreBundle(bundle)));
-    return withoutRepeats(saved.map(({ row }) => row));
+function joined(bundles: readonly Bundle[]): Bundle {
+  return {
+    users: bundles.flatMap(({ users = [] }) => users),
+    chirps: bundles.flatMap(({ chirps = [] }) => chirps),
+    clusters: bundles.flatMap(({ clusters = [] }) => clusters),
+    marks: Object.fromEntries(bundles.flatMap(({ marks = {} }) => Object.entries(marks))),
+  };
+}
+
+export const restoreSavedList =
+  (list: SavedList): AppThunk<Promise<void>> =>
+  async (dispatch, getState, { local }) => {
+    if (selectSavedList(getState(), list).restored) return;
+    const viewerId = selectViewerId(getState());
+    const saved = await local.readList<SavedItem>(storageKey(list));
+    // One person's feed must not reach whoever signed in while it was being read.
+    if (selectViewerId(getState()) !== viewerId) return;
+    dispatch(restoreBundle(joined(saved.map(({ bundle }) => bundle))));
+    dispatch(rowsRestored({ list, rows: saved.map(({ row }) => row) }));
+  };
+
+/** The rows saved on this device that may be shown, each once, with what they need put back in the store. */
+export const restoreSavedFeed = (): AppThunk<Promise<FeedRow[]>> => async (dispatch, getState) => {
+  await Promise.all(SAVED_LISTS.map((list) => dispatch(restoreSavedList(list))));
+  const rows = SAVED_LISTS.flatMap((list) => selectSavedList(getState(), list).rows);
+  return withoutRepeats(selectListedRows(getState(), rows));
+};
+
+/** Writes the saved copy again whenever the store's differs, so it follows likes, deletes and blocks on any screen. */
+export const keepFeedSaved =
+  (): AppThunk<Stop> =>
+  (_dispatch, getState, { local, subscribe }) => {
+    const written = new Map<SavedList, string>();
+    let timer: ReturnType<typeof setTimeout> | undefined;
+
+    function save(list: SavedList): void {
+      const state = getState();
+      const { rows, restored } = selectSavedList(state, list);
+      if (!restored) return;
+      const items = selectListedRows(state, rows).map((row): SavedItem => ({
+        row,
+        bundle: selectRowBundle(state, row),
+      }));
+      const text = JSON.stringify(items);
+      if (text !== written.get(list)) void local.writeList(storageKey(list), items);
+      written.set(list, text);
+    }
+
+    function saveAll(): void {
+      timer = undefined;
+      SAVED_LISTS.forEach(save);
+    }
+
+    saveAll();
+    const unsubscribe = subscribe(() => (timer ??= setTimeout(saveAll, SAVE_AFTER_MS)));
+    return () => {
+      unsubscribe();
+      clearTimeout(timer);
+    };
   };

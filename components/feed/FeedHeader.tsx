@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { RefreshButton } from '@/components/shell/RefreshButton';
+import { IconButton } from '@/components/ui/IconButton';
+import { PageHeader } from '@/components/ui/PageHeader';
+import { Txt } from '@/components/ui/Txt';
+import { WrenMark } from '@/components/ui/WrenMark';
+import { routes } from '@/domain/routes';
+import type { FeedPages } from '@/lib/feed/useFeedPages';
+
+/** On wide screens the side navigation has the mark, Local and Search. */
+export function FeedHeader({ pages, phone }: { pages: FeedPages; phone: boolean }): ReactElement {
+  if (!phone) {
+    return (
+      <PageHeader tab title="Feed">
+        <RefreshButton pages={pages} />
+      </PageHeader>
+    );
+  }
+  return (
+    <View className="min-h-14 flex-row items-center pl-4 pr-2">
+      <WrenMark size={34} />
+      <Txt
+        variant="title"
+        role="heading"
+        aria-level={1}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
+        className="flex-1 pl-2"
+      >
+        Wrenwire
+      </Txt>
+      <RefreshButton pages={pages} />
+      <IconButton icon="map-marker-radius-outline" label="Local" href={routes.local} />
+      <IconButton icon="magnify" label="Search" size={24} href={routes.search()} />
+    </View>
+  );
+}

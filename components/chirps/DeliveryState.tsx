@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
-import { askToConfirm } from '@/components/ui/sheets';
 import { Txt } from '@/components/ui/Txt';
 import { routes } from '@/domain/routes';
 import { discardChirp, postChirp, retryChirp } from '@/lib/chirps/posting';
@@ -13,6 +12,8 @@ import type { OutboxEntry } from '@/lib/outbox/entry';
 import { selectIsOnline } from '@/lib/store/deviceSlice';
 import { useAppDispatch, useAppSelector } from '@/lib/store/hooks';
 import { useNow } from '@/lib/store/useNow';
+
+import { askToDiscard } from './askToDiscard';
 
 function Sending(): ReactElement {
   const online = useAppSelector(selectIsOnline);
@@ -32,8 +33,7 @@ function NotPosted({ entry: { id, payload, refusal } }: { entry: OutboxEntry<'ch
   const limitHasPassed = useNow((now) => (refusal?.retryAt ?? Infinity) <= now);
 
   async function discard(): Promise<void> {
-    const question = { title: 'Discard this Chirp?', message: 'What you wrote will be gone.', confirm: 'Discard' };
-    if (await askToConfirm({ ...question, destructive: true })) dispatch(discardChirp(id));
+    if (await askToDiscard('Chirp')) dispatch(discardChirp(id));
   }
 
   return (
@@ -42,7 +42,7 @@ function NotPosted({ entry: { id, payload, refusal } }: { entry: OutboxEntry<'ch
       <View className="flex-row flex-wrap gap-x-2">
         {!refusal && <Button small title="Retry" onPress={() => dispatch(retryChirp(id))} />}
         {limitHasPassed && <Button small title="Post again" onPress={() => dispatch(postChirp(payload, id))} />}
-        {refusal && <Button small look="quiet" title="Edit" href={`${routes.compose()}?unsent=${id}`} />}
+        {refusal && <Button small look="quiet" title="Edit" href={routes.compose({ unsent: id })} />}
         <Button small look="quiet" title="Discard" onPress={discard} />
       </View>
     </View>

@@ -1,5 +1,6 @@
-import type { NewsItem, NewsRef } from '@/domain/news/news';
+import type { NewsRef } from '@/domain/news/news';
 
-export function newsRefOf({ id, clusterId, title, url, domain, imageUrl }: NewsItem): NewsRef {
+/** Takes from an article only what its link card needs. */
+export function newsRefOf({ id, clusterId, title, url, domain, imageUrl }: NewsRef): NewsRef {
   return { id, clusterId, title, url, domain, imageUrl };
 }

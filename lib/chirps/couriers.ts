@@ -2,6 +2,7 @@ import type { Chirp } from '@/domain/chirps/chirp';
 import { placeholderFields } from '@/domain/chirps/content';
 import { CANNOT_REPLY, type ChirpDocument, isAdmitted, isRefused, type Submission } from '@/domain/chirps/submission';
 import { Refusal } from '@/domain/refusal';
+import { routes } from '@/domain/routes';
 import { selectAccount, selectViewerId } from '@/lib/account/sessionSlice';
 import { type Documents, SERVER_TIME, type Stop } from '@/lib/firebase/documents';
 import { withTimeout } from '@/lib/firebase/timeout';
@@ -10,7 +11,7 @@ import { bundleReceived } from '@/lib/store/actions';
 import type { Courier } from '@/lib/store/appFeature';
 import { selectChirp } from '@/lib/store/entities';
 import type { AppThunk } from '@/lib/store/store';
-import { toastError } from '@/lib/store/toastsSlice';
+import { toast, toastError } from '@/lib/store/toastsSlice';
 
 import { chirpDeleted, chirpPosted } from './ownChirpsSlice';
 import { refusalText } from './refusalText';
@@ -69,6 +70,7 @@ export const chirpCourier: Courier<'chirp'> = {
       if (chirp.authorId !== selectViewerId(getState())) return;
       dispatch(bundleReceived({ chirps: [chirp] }));
       dispatch(chirpPosted(chirp.id));
+      dispatch(toast(chirp.replyToId ? 'Reply posted' : 'Chirp posted', routes.chirp(chirp.id)));
     },
   gaveUp:
     ({ refusal }) =>

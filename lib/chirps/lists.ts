@@ -14,7 +14,7 @@ import { type PageLoader, type Pages, usePages } from '@/lib/store/usePages';
 import { storeChirps } from './loading';
 import { selectIsListedChirp, selectOwnRecentChirps } from './selectors';
 
-type Filters = NonNullable<QuerySpec['where']>;
+export type Filters = NonNullable<QuerySpec['where']>;
 type Cursor = Pick<Chirp, 'id' | 'createdAt'>;
 
 /** Which Chirps a list holds, said once for Firestore and once for those that the viewer has only just written. */

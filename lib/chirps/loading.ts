@@ -24,9 +24,12 @@ async function fetchMarks(documents: Documents, viewerId: string, ids: string[])
   return chirpMarks(viewerId, ids, (await Promise.all(queries)).flat());
 }
 
-/** Null if there is no such Chirp. The id may come from a link, and so be anything. */
+/** An id that comes from a link can be anything, including what Firestore rejects as a path. */
+export const couldBeId = (text: string): boolean => /^[A-Za-z0-9]\w{0,299}$/.test(text);
+
+/** Null if there is no such Chirp. */
 export async function fetchChirp(documents: Documents, id: string): Promise<Chirp | null> {
-  if (!/^[A-Za-z0-9]\w{0,299}$/.test(id)) return null;
+  if (!couldBeId(id)) return null;
   try {
     const document = await documents.get<ChirpDocument>(`chirps/${id}`);
     return isAdmitted(document) ? document : null;

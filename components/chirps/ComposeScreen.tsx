@@ -1,0 +1,69 @@
+import { type ReactElement, useMemo } from 'react';
+
+import { LoadFailure } from '@/components/shell/LoadFailure';
+import { Notice } from '@/components/ui/Notice';
+import { Page } from '@/components/ui/Page';
+import { PageHeader } from '@/components/ui/PageHeader';
+import { RowsSkeleton } from '@/components/ui/Skeleton';
+import { routes } from '@/domain/routes';
+import { type ChirpDraft, EMPTY_DRAFT } from '@/lib/chirps/draft';
+import { loadNewsRef } from '@/lib/chirps/newsRef';
+import { postChirp } from '@/lib/chirps/posting';
+import { selectQueuedChirp } from '@/lib/chirps/selectors';
+import { useDrafts } from '@/lib/chirps/useDrafts';
+import { goBack } from '@/lib/device/navigation';
+import { selectIsOnline } from '@/lib/store/deviceSlice';
+import { useAppDispatch, useAppSelector } from '@/lib/store/hooks';
+import { toast } from '@/lib/store/toastsSlice';
+import { useLoad } from '@/lib/store/usePages';
+
+import { ComposeForm } from './ComposeForm';
+import { OtherDrafts } from './OtherDrafts';
+
+export type ComposeParams = NonNullable<Parameters<typeof routes.compose>[0]>;
+
+/** Gathers what the form starts from: a saved draft, a refused Chirp, or the parent or article in the link. */
+export function ComposeScreen({ replyTo, news, report, unsent }: ComposeParams): ReactElement {
+  const dispatch = useAppDispatch();
+  const online = useAppSelector(selectIsOnline);
+  const [drafts, saveDraft] = useDrafts();
+  const article = useLoad(useMemo(() => loadNewsRef(news), [news]));
+  const queued = useAppSelector((state) => (unsent ? selectQueuedChirp(state, unsent) : undefined));
+  const refused = queued?.state === 'refused' ? queued : undefined;
+
+  const path = routes.compose({ replyTo, news, unsent });
+  const fresh = article.value !== undefined && { ...EMPTY_DRAFT, replyToId: replyTo || null, newsRef: article.value };
+  const start = drafts && (drafts[path] ?? refused?.payload ?? fresh);
+  const title = (start ? start.replyToId : replyTo) ? 'Reply' : 'New Chirp';
+
+  function post(draft: ChirpDraft): void {
+    dispatch(postChirp(draft, refused?.id));
+    saveDraft(path, null);
+    if (!online) dispatch(toast('You’re offline. It will be posted when you reconnect.'));
+    goBack(draft.replyToId ? routes.chirp(draft.replyToId) : routes.feed);
+  }
+
+  return (
+    <Page title={title}>
+      {start ? (
+        <ComposeForm
+          key={path}
+          title={title}
+          start={report ? { ...start, isReport: true } : start}
+          onChange={(draft) => saveDraft(path, draft)}
+          onPost={post}
+        >
+          {news && article.value === null ? (
+            <Notice tone="warning" message="That article is no longer available." />
+          ) : null}
+          {path === routes.compose() && <OtherDrafts drafts={drafts} except={path} />}
+        </ComposeForm>
+      ) : (
+        <>
+          <PageHeader title={title} />
+          {article.error ? <LoadFailure message={article.error} onRetry={article.retry} /> : <RowsSkeleton rows={1} />}
+        </>
+      )}
+    </Page>
+  );
+}

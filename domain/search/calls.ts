@@ -3,9 +3,9 @@ import { z } from 'zod';
 import type { Bundle } from '@/domain/bundle';
 import { idSchema } from '@/domain/schemas';
 
-import { MAX_QUERY_LENGTH, QUERY_TOO_LONG } from './query';
+import { isTooLong, QUERY_TOO_LONG } from './query';
 
-const querySchema = z.string().max(MAX_QUERY_LENGTH, QUERY_TOO_LONG);
+const querySchema = z.string().refine((query) => !isTooLong(query), QUERY_TOO_LONG);
 
 export const searchSchema = z.object({ query: querySchema, cursor: idSchema.nullable() });
 

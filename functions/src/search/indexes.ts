@@ -1,0 +1,51 @@
+import type { Chirp } from '@/domain/chirps/chirp';
+import type { NewsItem } from '@/domain/news/news';
+import type { User } from '@/domain/people/user';
+import { nameTerms, textTerms } from '@/domain/search/terms';
+
+import { countHashtags } from './hashtags';
+import { type Entry, entryFor, type SearchIndex } from './searchIndex';
+import { countForTrends, type Usage } from './trends';
+
+/** A rank that sorts larger numbers first, as text. It holds any time in milliseconds. */
+function largestFirst(value: number): string {
+  return String(9e15 - Math.floor(value));
+}
+
+/** Newest first. A Chirp's entry is also the record of where it is counted, which keeps those counts exact. */
+export const CHIRP_INDEX: SearchIndex<Chirp, Entry & { usage: Usage }> = {
+  collection: 'searchChirps',
+  sourceCollection: 'chirps',
+  entryOf({ id, status, repostOfId, text, hashtags, topics, createdAt }) {
+    if (status !== 'visible' || repostOfId) return null;
+    const usage = { hashtags, topics, at: Math.floor(createdAt) };
+    return { ...entryFor(id, largestFirst(createdAt), textTerms(text)), usage };
+  },
+  alongside(ctx, tx, was, is) {
+    for (const [entry, by] of [[was, -1] as const, [is, 1] as const]) {
+      if (!entry) continue;
+      countHashtags(ctx.db, tx, entry.usage.hashtags, by);
+      countForTrends(ctx, tx, entry.usage, by);
+    }
+  },
+};
+
+/** Newest first. Every article has an entry, so that an event is found by any outlet's wording. */
+export const NEWS_INDEX: SearchIndex<NewsItem, Entry & Pick<NewsItem, 'clusterId'>> = {
+  collection: 'searchNews',
+  sourceCollection: 'newsItems',
+  entryOf: ({ id, clusterId, title, summary, publishedAt }) => ({
+    ...entryFor(id, largestFirst(publishedAt), textTerms(`${title}\n${summary}`)),
+    clusterId,
+  }),
+};
+
+/** Largest audience first, by its number of digits, so that an entry moves at 10, 100, 1,000… and at no other follow. */
+export const PEOPLE_INDEX: SearchIndex<User> = {
+  collection: 'searchPeople',
+  sourceCollection: 'users',
+  entryOf({ id, deleted, handle, displayName, followerCount }) {
+    const rank = `${largestFirst(String(followerCount).length)}-${handle}`;
+    return deleted ? null : entryFor(id, rank, nameTerms(`${handle} ${displayName}`));
+  },
+};

@@ -1,6 +1,7 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 
+import { distinct } from '@/domain/collections';
 import { blockPath } from '@/domain/marks';
 import { withChanges } from '@/domain/people/circle';
 import type { User } from '@/domain/people/user';
@@ -10,6 +11,7 @@ import { selectIsMarked } from '@/lib/marks/marks';
 import type { MarkWish } from '@/lib/marks/wish';
 import { isOfKind } from '@/lib/outbox/entry';
 import { selectOutbox } from '@/lib/outbox/outboxSlice';
+import { selectUser } from '@/lib/store/entities';
 import type { AppThunk, RootState } from '@/lib/store/store';
 
 declare module '@/lib/outbox/entry' {
@@ -49,6 +51,12 @@ export const selectIsBlocked = (state: RootState, userId: string): boolean => se
 /** Whether the viewer's own block is on. It is known once their profile or the Blocked list has loaded. */
 export function selectHasBlocked(state: RootState, userId: string): boolean {
   return selectBlockWishes(state).get(userId) ?? selectIsMarked(state, blockPath(selectViewerId(state), userId));
+}
+
+/** The Blocked list as it has loaded, put right for the blocks and unblocks that are still on their way. */
+export function selectOwnBlocks(state: RootState, loadedIds: readonly string[]): string[] {
+  const newer = selectBlockedIds(state).filter((id) => !loadedIds.includes(id) && selectUser(state, id));
+  return distinct([...newer, ...loadedIds]).filter((id) => selectHasBlocked(state, id));
 }
 
 export const selectIsUnblocking = (state: RootState, userId: string): boolean =>

@@ -1,12 +1,3 @@
-import type { ReactElement } from 'react';
+import { lazyScreen } from '@/components/shell/lazyScreen';
 
-import { Page } from '@/components/ui/Page';
-import { PageHeader } from '@/components/ui/PageHeader';
-
-export default function ProfileRoute(): ReactElement {
-  return (
-    <Page tab title="Profile">
-      <PageHeader tab title="Profile" />
-    </Page>
-  );
-}
+export default lazyScreen(async () => (await import('@/components/people/ProfileScreen')).OwnProfileScreen);

@@ -1,0 +1,10 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { lazyScreen } from '@/components/shell/lazyScreen';
+
+const FollowsScreen = lazyScreen(async () => (await import('@/components/people/FollowsScreen')).FollowsScreen);
+
+export default function FollowingRoute(): ReactElement {
+  return <FollowsScreen side="following" handle={String(useLocalSearchParams().handle)} />;
+}

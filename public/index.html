@@ -7,8 +7,10 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
     <meta name="theme-color" content="#0D0F14" />
-    <meta name="description" content="Breaking and local news, and the people who are there." />
     <title>Wrenwire</title>
+    <link rel="icon" href="/favicon.svg" type="image/svg+xml" />
+    <link rel="apple-touch-icon" href="/icon-180.png" />
+    <link rel="manifest" href="/manifest.json" />
     <style>
       :root {
         color-scheme: dark;

@@ -16,7 +16,7 @@ export async function exportWeb(project: string, output: string, signal?: AbortS
   });
   await generateSW({
     globDirectory: output,
-    globPatterns: ['**/*.{html,js,css,wasm,ttf}'],
+    globPatterns: ['**/*.{html,js,css,wasm,ttf,svg}'],
     // Expo puts libraries' fonts under assets/node_modules, which would be left out by default.
     globIgnores: [],
     dontCacheBustURLsMatching: /[0-9a-f]{32}/,

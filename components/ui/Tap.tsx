@@ -3,6 +3,7 @@ import { Pressable, type PressableProps, type View } from 'react-native';
 
 import { type Haptic, haptic } from '@/lib/device/haptics';
 import { linkProps } from '@/lib/device/linkProps';
+import { spaceKeyProps } from '@/lib/device/spaceKey';
 
 import { classes } from './classes';
 
@@ -27,6 +28,7 @@ export function Tap({ href, label, feel = 'light', onPress, role, className, ...
   return (
     <Pressable
       {...behaviour}
+      {...spaceKeyProps(role, press)}
       role={role ?? behaviour.role}
       aria-label={label}
       className={classes('active:opacity-70', className)}

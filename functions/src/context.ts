@@ -5,6 +5,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { account } from './account';
 import { chat } from './chat';
 import { chirps } from './chirps';
+import { deletion } from './deletion';
 import { events } from './events';
 import { feed } from './feed';
 import { local } from './local';
@@ -29,6 +30,7 @@ export function createServerContext(app: App, services: ServerServices): ServerC
       account,
       chat,
       chirps,
+      deletion,
       events,
       feed,
       local,

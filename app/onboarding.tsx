@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+
+import { lazyScreen } from '@/components/shell/lazyScreen';
+import { SessionGate } from '@/components/shell/SessionGate';
+
+const OnboardingScreen = lazyScreen(
+  async () => (await import('@/components/account/OnboardingScreen')).OnboardingScreen,
+);
+
+export default function OnboardingRoute(): ReactElement {
+  return (
+    <SessionGate stage="onboarding">
+      <OnboardingScreen />
+    </SessionGate>
+  );
+}

@@ -58,7 +58,6 @@ async function startBackend({ keepData, largeSeed = false, liveNews }: StackOpti
   const functions = await watchableBuild(functionsBundle('dev/functions/index.ts', 'dev/functions'));
   onEnd(() => functions.dispose());
   await functions.rebuild();
-  if (keepData) await functions.watch();
 
   const ctx = liveNews ? { ...devContext(), newsSources: NEWS_SOURCES } : devContext();
   await Promise.all([startEmulators({ functions: true, keepData }), serveStandIns(ctx), startConsole()]);
@@ -67,6 +66,8 @@ async function startBackend({ keepData, largeSeed = false, liveNews }: StackOpti
     writeFileSync(seededFlag(), '');
   }
   await warmFunctions();
+  // Only now, because the emulator drops a request that arrives while it reloads changed code.
+  if (keepData) await functions.watch();
   return ctx;
 }
 

@@ -1,0 +1,40 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time';
+import { compactCount } from '@/lib/format/count';
+import { textDirection } from '@/lib/format/direction';
+import { shortAge } from '@/lib/format/time';
+
+test('counts are shortened without being overstated', () => {
+  expect([0, 999, 1000, 1299, 12_999, 999_999, 3_450_000].map(compactCount)).toEqual([
+    '0',
+    '999',
+    '1K',
+    '1.2K',
+    '12K',
+    '999K',
+    '3.4M',
+  ]);
+});
+
+test('ages run from "now" to a date, and a time from a clock that is ahead is "now"', () => {
+  const now = Date.UTC(2027, 0, 20, 12);
+  const ages = [-HOUR_MS, 59_000, 5 * MINUTE_MS, 23.9 * HOUR_MS, 6 * DAY_MS, 8 * DAY_MS, 30 * DAY_MS];
+  expect(ages.map((age) => shortAge(now - age, now))).toEqual([
+    'now',
+    'now',
+    '5m',
+    '23h',
+    '6d',
+    '12 Jan',
+    '21 Dec 2026',
+  ]);
+});
+
+test('direction comes from the first letter', () => {
+  expect(['🚨 12 الطريق مغلق', 'הכביש סגור', 'Road: الطريق', '洪水', '123'].map(textDirection)).toEqual([
+    'rtl',
+    'rtl',
+    'ltr',
+    'ltr',
+    'ltr',
+  ]);
+});

@@ -1,10 +1,16 @@
 import { byPublication } from '@/domain/news/order';
 
 import { type Headline, type Profile, similarity, toProfile } from './similarity';
-import { TermIndex } from './termIndex';
+import { type Term, TermIndex } from './termIndex';
 
-const SAME_EVENT = 0.15;
+/** The similarity at which headlines are of one event, while no more than `FEW_EVENTS` are open. */
+const SAME_EVENT = 0.175;
+const FEW_EVENTS = 200;
+/** A match of this many times the threshold is beyond doubt. */
+const SURE = 2;
+/** The headlines of a larger group get no second look. */
 const SETTLED_SIZE = 30;
+/** How many groups are compared in full with one that seeks a match, and how many headlines stand for each. */
 const CANDIDATES = 8;
 const SAMPLE_SIZE = 48;
 
@@ -25,7 +31,7 @@ export class Clusterer<Item extends Headline> {
   private readonly index = new TermIndex<Item>();
   private readonly groupByItem = new Map<Item, Group<Item>>();
   private readonly groups = new Set<Group<Item>>();
-  private readonly profiles = new Map<Group<Item>, Profile>();
+  private profiles = new Map<Group<Item>, Profile<Term<Item>>>();
 
   /** Starts from `items`, in the order in which they were added, grouped as `groupKeyOf` says. */
   constructor(items: readonly Item[], groupKeyOf: (item: Item) => string) {
@@ -60,7 +66,7 @@ export class Clusterer<Item extends Headline> {
   /** Finds the events of items just added or replaced, and returns every group that is different for it. */
   regroup(fresh: readonly Item[]): Group<Item>[] {
     // The surest joins come first, so that the doubtful ones are judged against fuller groups.
-    for (const threshold of [2 * SAME_EVENT, SAME_EVENT]) {
+    for (const threshold of [SURE * this.threshold(), this.threshold()]) {
       const settled = new Set<Group<Item>>();
       for (const item of fresh)
         if (!settled.has(this.groupOf(item))) settled.add(this.grow(this.groupOf(item), threshold));
@@ -72,8 +78,13 @@ export class Clusterer<Item extends Headline> {
       const before = this.groupOf(item);
       if (this.reconsider(item)) affected.push(...before);
     }
-    this.profiles.clear();
+    this.profiles = new Map();
     return this.groupsOf(affected);
+  }
+
+  /** The more events there are, the better the best match that is mere chance. */
+  private threshold(): number {
+    return SAME_EVENT * Math.max(1, Math.log(this.groups.size) / Math.log(FEW_EVENTS));
   }
 
   private grow(group: Group<Item>, threshold: number): Group<Item> {
@@ -87,15 +98,16 @@ export class Clusterer<Item extends Headline> {
     if (group.length === 1 || item.breaking) return false;
     const alone = this.describe([item]);
     const fit = similarity(alone, this.describe(group.filter((other) => other !== item)));
+    if (fit >= SURE * this.threshold()) return false;
     const match = this.nearest(alone, group);
-    const better = match && match.score >= SAME_EVENT && match.score > fit ? match.group : null;
-    if (!better && fit >= SAME_EVENT) return false;
+    const better = match && match.score >= this.threshold() && match.score > fit ? match.group : null;
+    if (!better && fit >= this.threshold()) return false;
     this.detach(item);
     this.form([...(better ?? []), item]);
     return true;
   }
 
-  private nearest(profile: Profile, own: Group<Item>): Match<Item> | undefined {
+  private nearest(profile: Profile<Term<Item>>, own: Group<Item>): Match<Item> | undefined {
     const hints = new Map<Group<Item>, number>();
     this.index.probe(profile.centroid, (item, strength) => {
       const group = this.groupOf(item);
@@ -108,18 +120,16 @@ export class Clusterer<Item extends Headline> {
       .sort((a, b) => b.score - a.score)[0];
   }
 
-  private profileOf(group: Group<Item>): Profile {
+  private profileOf(group: Group<Item>): Profile<Term<Item>> {
     const profile = this.profiles.get(group) ?? this.describe(group);
     this.profiles.set(group, profile);
     return profile;
   }
 
-  private describe(items: readonly Item[]): Profile {
+  private describe(items: readonly Item[]): Profile<Term<Item>> {
     const step = Math.ceil(items.length / SAMPLE_SIZE);
-    return toProfile(
-      items.filter((_, i) => i % step === 0),
-      (item) => this.index.vectorOf(item),
-    );
+    const sample = items.filter((_, i) => i % step === 0);
+    return toProfile(sample, this.index.centroidOf(sample));
   }
 
   private groupOf(item: Item): Group<Item> {

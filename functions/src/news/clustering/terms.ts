@@ -2,17 +2,11 @@ import { stemmer } from 'stemmer';
 
 import { distinct } from '@/domain/collections';
 
-const MAX_TERMS = 40;
+import { EVERYDAY_WORDS, STOP_WORDS } from './commonWords';
 
-/** English function words, and the labels that newsrooms put on any story. */
-const STOP_WORDS = new Set(
-  `a about after again against all also am amid an and any are as at be because been before being between both but by
-  can could did do does during each for from had has have he her here him his how i if in into is it its just may me
-  might more most much must my new no nor not now of off on once only or other our out over said say says she should so
-  some such than that the their them then there these they this those through to too under until up us very was we were
-  what when where which while who whom why will with would you your
-  analysis breaking exclusive latest live news opinion photos report update updates video watch`.split(/\s+/),
-);
+const MAX_TERMS = 40;
+const IGNORED = new Set(STOP_WORDS);
+const EVERYDAY_TERMS = new Set(EVERYDAY_WORDS.map(stemmer));
 
 const UNSPACED = String.raw`\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}\p{sc=Hangul}\p{sc=Thai}`;
 const WORD = /[\p{L}\p{M}\p{N}]+(?:\.\d+)*/gu;
@@ -27,7 +21,11 @@ function pairsOf(run: string): string[] {
 function stemOf(word: string): string[] {
   const lower = word.toLowerCase();
   if (word === 'US' || word === 'WHO') return [word];
-  return STOP_WORDS.has(lower) || /^\p{L}$/u.test(word) ? [] : [stemmer(lower)];
+  return IGNORED.has(lower) || /^\p{L}$/u.test(word) ? [] : [stemmer(lower)];
+}
+
+export function isEveryday(term: string): boolean {
+  return EVERYDAY_TERMS.has(term);
 }
 
 /** The words of a headline that can tell one event from another, each once. */

@@ -1,14 +1,11 @@
 import { distinct } from '@/domain/collections';
-import type { NewsCluster, NewsPlace } from '@/domain/news/news';
-import { distanceKm } from '@/domain/places/geo';
+import type { NewsCluster } from '@/domain/news/news';
 import type { Topic } from '@/domain/topics';
-import { SAME_PLACE_KM } from '@/functions/src/news/clustering/similarity';
+import { agreedPlace } from '@/functions/src/news/clustering/agreedPlace';
 
 import type { ArticleBody, FiledArticle, FiledCluster } from './filed';
 
 const MAX_TOPICS = 3;
-/** The first reports settle where an event is. */
-const PLACE_VOTERS = 25;
 
 /** A cluster's document, but for what must be copied from the documents of its lead and of its picture's article. */
 export interface Card extends Omit<NewsCluster, keyof ArticleBody> {
@@ -25,17 +22,6 @@ function agreedTopics(articles: readonly FiledArticle[]): Topic[] {
     .sort(([, a], [, b]) => b - a)
     .slice(0, MAX_TOPICS)
     .map(([topic]) => topic);
-}
-
-/** The place that most articles agree on. Local papers far apart that all run one national story agree on none. */
-function agreedPlace(articles: readonly FiledArticle[]): NewsPlace | null {
-  const pinpointed = articles.filter((article) => article.pinpointed);
-  const places = (pinpointed.length > 0 ? pinpointed : articles)
-    .flatMap(({ place }) => place ?? [])
-    .slice(0, PLACE_VOTERS);
-  const support = (place: NewsPlace): number =>
-    places.filter((other) => distanceKm(place, other) <= SAME_PLACE_KM).length;
-  return places.find((place) => support(place) > places.length / 2) ?? null;
 }
 
 /** `articles` are in order of publication. The first leads, or the first of the burst once the event is breaking. */

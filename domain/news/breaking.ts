@@ -14,20 +14,41 @@ export function isStillBreaking(burst: Pick<BreakingBurst, 'at'> | null, now: nu
   return burst !== null && now - burst.at < BREAKING_LASTS_MS;
 }
 
-/** Every hour in which enough publishers carried an event, earliest first. `articles` are in order of publication. */
-export function findBursts<Article extends Published>(
-  articles: readonly Article[],
-): { burst: BreakingBurst; articles: Article[] }[] {
-  return articles.flatMap((first, index) => {
-    const hour = articles
-      .slice(index)
-      .filter(({ publishedAt }) => publishedAt - first.publishedAt <= BREAKING_WINDOW_MS);
-    const joinedAt = new Map<string, number>();
-    for (const { domain, publishedAt } of hour) if (!joinedAt.has(domain)) joinedAt.set(domain, publishedAt);
+/** A burst, and the articles in its hour: from `start` up to, but not including, `end`. */
+export interface BusyHour {
+  burst: BreakingBurst;
+  start: number;
+  end: number;
+}
 
-    const times = [...joinedAt.values()];
-    const at = times[BREAKING_PUBLISHERS - 1];
-    if (at === undefined) return [];
-    return { burst: { at, sourceCount: times.length, spanMs: Math.max(...times) - first.publishedAt }, articles: hour };
+function brokeAt(articles: readonly Published[], start: number): number {
+  const domains = new Set<string | undefined>();
+  let index = start;
+  while (domains.add(articles[index]?.domain).size < BREAKING_PUBLISHERS) index += 1;
+  return articles[index]?.publishedAt ?? NaN;
+}
+
+/** Every hour in which enough publishers carried an event, earliest first. `articles` are in order of publication. */
+export function findBusyHours(articles: readonly Published[]): BusyHour[] {
+  const hours: BusyHour[] = [];
+  const lastIndexByDomain = new Map<string, number>();
+  let end = 0;
+  let latestAt = 0;
+  articles.forEach((first, start) => {
+    const closesAt = first.publishedAt + BREAKING_WINDOW_MS;
+    for (let next = articles[end]; next && next.publishedAt <= closesAt; next = articles[++end]) {
+      lastIndexByDomain.set(next.domain, end);
+      latestAt = next.publishedAt;
+    }
+    const sourceCount = lastIndexByDomain.size;
+    if (sourceCount >= BREAKING_PUBLISHERS) {
+      hours.push({
+        start,
+        end,
+        burst: { at: brokeAt(articles, start), sourceCount, spanMs: latestAt - first.publishedAt },
+      });
+    }
+    if (lastIndexByDomain.get(first.domain) === start) lastIndexByDomain.delete(first.domain);
   });
+  return hours;
 }

@@ -1,13 +1,16 @@
 import { byPublication } from '@/domain/news/order';
+import { HOUR_MS } from '@/domain/time';
 
 import { type Headline, type Profile, similarity, toProfile } from './similarity';
 import { type Term, TermIndex } from './termIndex';
 
 /** The similarity at which headlines are of one event, while no more than `FEW_EVENTS` are open. */
-const SAME_EVENT = 0.175;
+const SAME_EVENT = 0.165;
 const FEW_EVENTS = 200;
 /** A match of this many times the threshold is beyond doubt. */
 const SURE = 2;
+/** A story that runs for weeks gets a new cluster this often, and so can break again. */
+const LONGEST_EVENT_MS = 48 * HOUR_MS;
 /** The headlines of a larger group get no second look. */
 const SETTLED_SIZE = 30;
 /** How many groups are compared in full with one that seeks a match, and how many headlines stand for each. */
@@ -20,6 +23,11 @@ type Group<Item> = readonly Item[];
 interface Match<Item> {
   group: Group<Item>;
   score: number;
+}
+
+function spanOf(a: Group<Headline>, b: Group<Headline>): number {
+  const times = [a[0], a.at(-1), b[0], b.at(-1)].map((headline) => headline?.publishedAt ?? NaN);
+  return Math.max(...times) - Math.min(...times);
 }
 
 /**
@@ -114,6 +122,7 @@ export class Clusterer<Item extends Headline> {
       if (group !== own) hints.set(group, (hints.get(group) ?? 0) + strength / Math.sqrt(group.length));
     });
     return [...hints]
+      .filter(([group]) => spanOf(own, group) <= LONGEST_EVENT_MS)
       .sort((a, b) => b[1] - a[1])
       .slice(0, CANDIDATES)
       .map(([group]) => ({ group, score: similarity(profile, this.profileOf(group)) }))

@@ -1,4 +1,4 @@
-import { BREAKING_WINDOW_MS, findBursts, isStillBreaking } from '@/domain/news/breaking';
+import { BREAKING_WINDOW_MS, findBusyHours, isStillBreaking } from '@/domain/news/breaking';
 import { Clusterer } from '@/functions/src/news/clustering/clusterer';
 
 import { type Arrival, NEWS_WINDOW_MS } from './arrivals';
@@ -68,6 +68,7 @@ export class NewsDesk {
   }
 
   file(batch: readonly Arrival[], now: number): DeskChanges {
+    this.closeQuietEvents(batch, now);
     const filed = batch.map((arrival) => this.take(arrival, now));
     const changes: DeskChanges = { articles: new Set(filed), cards: [], redirects: [] };
     for (const [event, inherited] of inheritedClusters(this.clusterer.regroup(filed), this.clusters)) {
@@ -75,7 +76,6 @@ export class NewsDesk {
       this.markBreaking(event, cluster, changes, now);
       changes.cards.push(toCard(cluster, event));
     }
-    this.closeQuietEvents(now);
     return changes;
   }
 
@@ -110,21 +110,25 @@ export class NewsDesk {
   }
 
   private markBreaking(event: Event, cluster: FiledCluster, changes: DeskChanges, now: number): void {
-    for (const { burst, articles } of findBursts(event.filter(({ timed }) => timed))) {
+    const articles = event.filter(({ timed }) => timed);
+    let marked = 0;
+    for (const { burst, start, end } of findBusyHours(articles)) {
       if (!isStillBreaking(burst, now)) continue;
       // An event breaks once. Publishers that join in that hour raise its count and leave its time alone.
       const first = (cluster.breaking ??= burst);
       if (Math.abs(burst.at - first.at) <= BREAKING_WINDOW_MS && burst.sourceCount > first.sourceCount) {
         cluster.breaking = { ...burst, at: first.at };
       }
-      for (const article of articles.filter(({ breaking }) => !breaking)) {
+      for (const article of articles.slice(Math.max(start, marked), end).filter(({ breaking }) => !breaking)) {
         article.breaking = true;
         changes.articles.add(article);
       }
+      marked = end;
     }
   }
 
-  private closeQuietEvents(now: number): void {
+  private closeQuietEvents(batch: readonly Arrival[], now: number): void {
+    const beingEdited = new Set(batch.map(({ id }) => id));
     const horizon = now - NEWS_WINDOW_MS;
     const latestOf = (event: Event): number => event.at(-1)?.publishedAt ?? 0;
     const mustClose = (event: Event): boolean => latestOf(event) <= horizon || this.articles.size > MAX_OPEN_ARTICLES;
@@ -133,6 +137,7 @@ export class NewsDesk {
       .filter(mustClose)
       .sort((a, b) => latestOf(a) - latestOf(b))) {
       if (!mustClose(event)) break;
+      if (event.some(({ id }) => beingEdited.has(id))) continue;
       for (const article of event) {
         this.clusterer.remove(article);
         this.articles.delete(article.id);

@@ -1,4 +1,4 @@
-import { type FiledArticle, type FiledCluster } from './filed';
+import type { FiledArticle, FiledCluster } from './filed';
 
 interface Claim {
   cluster: FiledCluster;

@@ -1,3 +1,5 @@
+import { isWebLink } from '@/domain/text/webLink';
+
 import { childrenNamed, type XmlElement } from './xml';
 
 const MAX_URL_LENGTH = 2048;
@@ -6,8 +8,8 @@ const MAX_URL_LENGTH = 2048;
 export function webUrl(written: string | undefined, base?: string): string | null {
   const text = written?.trim().replace(/&(?:amp;|#0*38;)+/g, '&');
   if (!text || !URL.canParse(text, base)) return null;
-  const { href, protocol, username, password } = new URL(text, base);
-  return /^https?:$/.test(protocol) && !username && !password && href.length <= MAX_URL_LENGTH ? href : null;
+  const { href, username, password } = new URL(text, base);
+  return isWebLink(href) && !username && !password && href.length <= MAX_URL_LENGTH ? href : null;
 }
 
 /** What relative links inside `element` are relative to. */

@@ -12,7 +12,7 @@ import { childrenNamed, descendantsNamed, parseXml, type XmlElement } from './xm
 
 export const MAX_TITLE_LENGTH = 500;
 export const MAX_SUMMARY_LENGTH = 400;
-/** Memory goes by elements, not bytes. The largest alert feeds have a few tens of thousands of tags. */
+/** Counting attributes too. Parsing takes memory by the tag, not by the byte. */
 export const MAX_TAGS = 200_000;
 const BORROWED_TITLE_LENGTH = 140;
 const MAX_CATEGORIES = 20;
@@ -82,12 +82,13 @@ function toEntry(entry: XmlElement, outerBase: string | undefined, timeZone: str
 
 function hasTooManyTags(text: string): boolean {
   let count = 0;
-  for (let at = text.indexOf('<'); at >= 0 && count <= MAX_TAGS; at = text.indexOf('<', at + 1)) count += 1;
+  const tagOrAttribute = /<|=\s*["']/g;
+  while (count <= MAX_TAGS && tagOrAttribute.test(text)) count += 1;
   return count > MAX_TAGS;
 }
 
 function rootOf(text: string): XmlElement {
-  if (hasTooManyTags(text)) throw new Error(`The feed has more than ${MAX_TAGS} tags.`);
+  if (hasTooManyTags(text)) throw new Error(`The feed has more than ${MAX_TAGS} tags and attributes.`);
   // Servers print warnings before a feed and timing notes after it.
   const opening = /<((?:\w+:)?(?:rss|feed|rdf))[\s>]/i.exec(text);
   if (!opening) throw new Error(/<(?:!doctype )?html/i.test(text) ? 'It is a web page, not a feed.' : NOT_A_FEED);

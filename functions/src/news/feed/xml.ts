@@ -11,7 +11,8 @@ export interface XmlElement {
   text: string;
 }
 
-type Prefixes = ReadonlyMap<string, string>;
+/** From a prefix as written to the usual one for its namespace. */
+type Prefixes = (prefix: string) => string;
 type ParsedNode = Record<string, unknown>;
 
 /** A publisher may bind any prefix to a namespace. */
@@ -68,7 +69,9 @@ function withDeclared(inherited: Prefixes, attributes: [name: string, value: str
     const usual = name.startsWith('xmlns:') && USUAL_PREFIXES.find(([namespace]) => namespace.test(uri));
     return usual ? [[`${name.slice('xmlns:'.length)}:`, usual[1]]] : [];
   });
-  return declared.length > 0 ? new Map([...inherited, ...declared]) : inherited;
+  if (declared.length === 0) return inherited;
+  const own = new Map(declared);
+  return (prefix) => own.get(prefix) ?? inherited(prefix);
 }
 
 function toElements(nodes: ParsedNode[], inherited: Prefixes): XmlElement[] {
@@ -81,7 +84,7 @@ function toElements(nodes: ParsedNode[], inherited: Prefixes): XmlElement[] {
     const prefixes = withDeclared(inherited, attributes);
     const content = node[tag] as ParsedNode[];
     return {
-      name: tag.toLowerCase().replace(/^[^:]+:/, (prefix) => prefixes.get(prefix) ?? prefix),
+      name: tag.toLowerCase().replace(/^[^:]+:/, prefixes),
       attributes: Object.fromEntries(attributes),
       children: toElements(content, prefixes),
       text: content.map(textOf).join('').trim(),
@@ -91,7 +94,7 @@ function toElements(nodes: ParsedNode[], inherited: Prefixes): XmlElement[] {
 
 /** The top-level elements. The parser forgives broken markup, so this does not show that the text was whole. */
 export function parseXml(text: string): XmlElement[] {
-  return toElements(parser.parse(text) as ParsedNode[], new Map());
+  return toElements(parser.parse(text) as ParsedNode[], (prefix) => prefix);
 }
 
 /** The children with any of `names`, those of the first name first. */
@@ -100,8 +103,11 @@ export function childrenNamed(parent: XmlElement, ...names: string[]): XmlElemen
 }
 
 export function descendantsNamed(parent: XmlElement, ...names: string[]): XmlElement[] {
-  return parent.children.flatMap((child) => [
-    ...(names.includes(child.name) ? [child] : []),
-    ...descendantsNamed(child, ...names),
-  ]);
+  const found: XmlElement[] = [];
+  const visit = (element: XmlElement): void => {
+    if (names.includes(element.name)) found.push(element);
+    element.children.forEach(visit);
+  };
+  parent.children.forEach(visit);
+  return found;
 }

@@ -5,8 +5,8 @@ import type { LocateFailure } from '@/lib/local/useTownLocator';
 
 const TownPickerSheet = lazyScreen(async () => (await import('./TownPickerSheet')).TownPickerSheet);
 
-/** `reason` says why the picker is opening without having been asked for. */
-export function openTownPicker(onPick: (town: Town) => void, reason: LocateFailure | null = null): void {
+/** The town that is picked becomes the last one used. `reason` says why the picker is opening without having been asked for. */
+export function openTownPicker(onPick?: (town: Town) => void, reason: LocateFailure | null = null): void {
   openSheet({
     title: 'Choose a town',
     tall: true,
@@ -15,7 +15,7 @@ export function openTownPicker(onPick: (town: Town) => void, reason: LocateFailu
         reason={reason}
         onPick={(town) => {
           close();
-          onPick(town);
+          onPick?.(town);
         }}
       />
     ),

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { Bundle } from '@/domain/bundle';
 import { idSchema, timeSchema } from '@/domain/schemas';
 
-import { LOCAL_KINDS, type LocalItem } from './local';
+import { LOCAL_KINDS, type LocalRow } from './local';
 
 const cursorSchema = z.object({ at: timeSchema, key: idSchema });
 
@@ -19,7 +19,7 @@ export type LocalRequest = z.infer<typeof localRequestSchema>;
 
 export interface LocalPage {
   /** Newest first. */
-  items: LocalItem[];
+  items: LocalRow[];
   cursor: LocalCursor | null;
   bundle: Bundle;
   /** False while the news sources cannot be reached. */

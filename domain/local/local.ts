@@ -10,25 +10,14 @@ export const LOCAL_KINDS = ['chirp', 'news'] as const;
 export type LocalKind = (typeof LOCAL_KINDS)[number];
 export type LocalFilter = LocalKind | 'all';
 
-/** A community report or a news cluster, and how far it is from the centre of the reader's town. */
-export interface LocalItem {
+/** A community report or a news cluster. The item itself travels in a `Bundle`. */
+export interface LocalRow {
   kind: LocalKind;
   id: string;
-  km: number;
 }
 
-export function localKey({ kind, id }: Pick<LocalItem, 'kind' | 'id'>): string {
-  return `${kind}-${id}`;
-}
-
-/** Null for something that has no place, or is too far from `town`. */
-export function toLocalItem(
-  kind: LocalKind,
-  { id, place }: { id: string; place: Point | null },
-  town: Point,
-): LocalItem | null {
-  const km = place ? distanceKm(place, town) : Infinity;
-  return km <= LOCAL_RADIUS_KM ? { kind, id, km } : null;
+export function isLocalTo(town: Point, place: Point | null | undefined): place is Point {
+  return !!place && distanceKm(town, place) <= LOCAL_RADIUS_KM;
 }
 
 export function describeDistance(km: number): string {

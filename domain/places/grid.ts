@@ -1,4 +1,4 @@
-import { distanceKm, type Point } from './geo';
+import { distanceKm, type Point, toDegrees, toRadians } from './geo';
 
 // The Earth is cut into rows, and each row into as many cells as keep them about square. Geohash cells narrow towards
 // the poles, where thousands of them would be needed to cover a circle that about ninety of these cover anywhere.
@@ -8,9 +8,6 @@ const ROWS = 180 / CELL_DEGREES;
 const KM_PER_DEGREE = 111;
 /** No part of a cell is further than this from its centre, even in the wedges that meet at a pole. */
 const CELL_REACH_KM = 9;
-
-const toRadians = (degrees: number): number => (degrees * Math.PI) / 180;
-const toDegrees = (radians: number): number => (radians * 180) / Math.PI;
 
 function rowOf(lat: number): number {
   return Math.min(ROWS - 1, Math.max(0, Math.floor((lat + 90) / CELL_DEGREES)));

@@ -7,7 +7,7 @@ import { distinct } from '@/domain/collections';
 import { clusterSubject } from '@/domain/feed/subject';
 import { PAGE_SIZE } from '@/domain/limits';
 import type { LocalPage, LocalRequest } from '@/domain/local/calls';
-import { LOCAL_PAGE_READS, type LocalKind, toLocalItem } from '@/domain/local/local';
+import { isLocalTo, LOCAL_PAGE_READS, type LocalKind } from '@/domain/local/local';
 import type { NewsCluster, NewsDeskStatus } from '@/domain/news/news';
 import { createLens } from '@/domain/people/lens';
 import type { Town } from '@/domain/places/place';
@@ -89,7 +89,7 @@ export async function getLocal(ctx: ServerContext, uid: string, request: LocalRe
   return {
     items: served.flatMap(({ kind, itemId }) => {
       const item = (kind === 'chirp' ? reports : clusters).find(({ id }) => id === itemId);
-      return (item && toLocalItem(kind, item, town)) ?? [];
+      return isLocalTo(town, item?.place) ? [{ kind, id: itemId }] : [];
     }),
     cursor: last && (leftOut || entries.length === PAGE_SIZE) ? { at: last.at, key: last.id } : null,
     bundle,

@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import type { Chirp } from '@/domain/chirps/chirp';
-import { LOCAL_RADIUS_KM, localKey, type LocalKind } from '@/domain/local/local';
+import { LOCAL_RADIUS_KM, type LocalKind } from '@/domain/local/local';
 import type { NewsCluster } from '@/domain/news/news';
 import type { Point } from '@/domain/places/geo';
 import { cellOf, cellsInside } from '@/domain/places/grid';
@@ -12,7 +12,7 @@ import { townsWithin } from '@/functions/src/places/gazetteer';
 
 export const LOCAL_INDEX = 'localIndex';
 
-/** `localIndex/{localKey}`: where a report or a cluster is listed. It holds none of their words. */
+/** `localIndex/{entryId}`: where a report or a cluster is listed. It holds none of their words. */
 export interface LocalEntry {
   kind: LocalKind;
   itemId: string;
@@ -21,6 +21,8 @@ export interface LocalEntry {
   at: number;
   audience: string[];
 }
+
+export const entryId = (kind: LocalKind, itemId: string): string => `${kind}-${itemId}`;
 
 type Listing = Omit<LocalEntry, 'audience'> & { place: Point };
 
@@ -53,7 +55,7 @@ function indexer<Doc>(
     async run({ db }, { id, path, before, after }) {
       // Most writes are to counters, or to items with no place, and cost nothing here.
       if (isDeepStrictEqual(before && listingOf(before), after && listingOf(after))) return;
-      const entry = db.collection(LOCAL_INDEX).doc(localKey({ kind, id }));
+      const entry = db.collection(LOCAL_INDEX).doc(entryId(kind, id));
       await db.runTransaction(async (tx) => {
         const current = await readDoc<Doc>(db, path, tx);
         const listing = current && listingOf(current);

@@ -5,7 +5,7 @@ import { fileUrl, MEDIA_URL } from './addresses';
 import { deleteFile, readRecord, signatureOf, storedKeys } from './disk';
 
 /** The server's half of the stand-in. It shares a folder with the file server in `router.ts`. */
-export function createDiskMediaStore(_clock?: unknown, mediaUrl = MEDIA_URL): ServerMediaStore {
+export function createDiskMediaStore(mediaUrl = MEDIA_URL): ServerMediaStore {
   return {
     describe: async (key) => (await readRecord(key))?.media ?? null,
     async urlFor(key, expiresAt) {

@@ -1,3 +1,6 @@
 import type { AppFeature } from '@/lib/store/appFeature';
 
-export const stories: AppFeature = {};
+import { viewCourier } from './recordView';
+import { watchRings } from './watchRings';
+
+export const stories: AppFeature = { watch: watchRings, couriers: { storyView: viewCourier } };

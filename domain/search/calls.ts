@@ -18,7 +18,10 @@ export interface SearchPage {
   cursor: string | null;
 }
 
-const hashtagCountSchema = z.object({ tag: z.string().regex(/^[^/\p{Cs}]{1,300}$/u), count: z.number().int() });
+/** A tag that fits in a document id. One made of ligatures can outgrow that when it is normalised. */
+export const COUNTABLE_TAG = /^[^/\p{Cs}]{1,300}$/u;
+
+const hashtagCountSchema = z.object({ tag: z.string().regex(COUNTABLE_TAG), count: z.number().int() });
 
 /** A hashtag, and how many visible Chirps carry it. */
 export type HashtagCount = z.infer<typeof hashtagCountSchema>;

@@ -2,7 +2,7 @@ import { distinct } from '@/domain/collections';
 
 import { foldText } from './fold';
 
-/** Longer words, and longer beginnings, match on this many characters. It is the length of the longest hashtag. */
+/** Longer words, and longer beginnings, match on this many characters. */
 const MAX_TERM_LENGTH = 50;
 
 /** Scripts that put no space between words, or join endings on: Thai, Lao, Myanmar, Khmer, kana, Han and Hangul. */
@@ -17,6 +17,7 @@ const JOINERS = /['’ʼ_]+/;
 /** The full stops in "U.S." and the commas in "1,000". */
 const SILENT_PUNCTUATION = /(?<=\b[a-z])\.(?=[a-z]\b)|(?<=\d),(?=\d{3}\b)/g;
 
+const BEFORE_INNER_CAPITAL = /(?<=\p{Ll})(?=\p{Lu})/u;
 const ENGLISH_ENDING = /(?<=^[a-z]{4,})(?:s|ed|ing)$/;
 
 /** How to turn each piece of a text into terms. */
@@ -51,9 +52,10 @@ function pairsOf(characters: string[]): string[] {
 
 const singlesAndPairs = (characters: string[]): string[] => [...characters, ...pairsOf(characters)];
 
-/** What a Chirp or article is found by. "Flooding" is also found by "flood". */
+/** What a Chirp or article is found by. "Flooding" and "#BristolFlood" are also found by "flood". */
 export function textTerms(text: string): string[] {
-  return termsOf(text, {
+  const tagWords = (text.match(/#[\p{L}\p{M}]+/gu) ?? []).flatMap((tag) => tag.split(BEFORE_INNER_CAPITAL));
+  return termsOf([text, ...tagWords].join(' '), {
     word: (whole, parts) => [whole, ...parts, whole.replace(ENGLISH_ENDING, '')],
     unspaced: singlesAndPairs,
   });

@@ -1,6 +1,7 @@
 import type { Chirp } from '@/domain/chirps/chirp';
 import type { NewsItem } from '@/domain/news/news';
 import type { User } from '@/domain/people/user';
+import { COUNTABLE_TAG } from '@/domain/search/calls';
 import { nameTerms, textTerms } from '@/domain/search/terms';
 
 import { countHashtags } from './hashtags';
@@ -18,7 +19,7 @@ export const CHIRP_INDEX: SearchIndex<Chirp, Entry & { usage: Usage }> = {
   sourceCollection: 'chirps',
   entryOf({ id, status, repostOfId, text, hashtags, topics, createdAt }) {
     if (status !== 'visible' || repostOfId) return null;
-    const usage = { hashtags, topics, at: Math.floor(createdAt) };
+    const usage = { hashtags: hashtags.filter((tag) => COUNTABLE_TAG.test(tag)), topics, at: Math.floor(createdAt) };
     return { ...entryFor(id, largestFirst(createdAt), textTerms(text)), usage };
   },
   alongside(ctx, tx, was, is) {

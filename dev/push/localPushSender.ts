@@ -1,7 +1,17 @@
+import { randomUUID } from 'node:crypto';
+
 import type { Firestore } from 'firebase-admin/firestore';
 
 import type { PushSender } from '@/functions/src/core/services';
 
-export function createLocalPushSender(_db: Firestore): PushSender | null {
-  return null;
+import type { LocalDelivery } from './localPushService';
+
+/** Writes each push onto the in-app entry that it announces, where `createLocalPushService` finds it. */
+export function createLocalPushSender(db: Firestore): PushSender {
+  return {
+    async send(_userId, payload) {
+      const delivery: LocalDelivery = { id: randomUUID(), payload };
+      await db.doc(`notifications/${payload.notificationId}`).update({ delivery });
+    },
+  };
 }

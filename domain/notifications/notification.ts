@@ -7,6 +7,9 @@ import type { NotificationType } from './kinds';
 /** An entry can need two more reads, its actor and its target, and a page must stay within 50. */
 export const NOTIFICATIONS_PAGE_SIZE = 15;
 
+/** Likes or reposts of one thing past this many only raise its count. As entries they would bury everything else. */
+export const MAX_NOTIFIED_MARKS = 200;
+
 export const NOTIFICATIONS_KEPT_MS = 90 * DAY_MS;
 
 export type NotificationTargetType = ReportTargetType | 'cluster' | 'conversation';

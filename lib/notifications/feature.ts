@@ -1,3 +1,11 @@
 import type { AppFeature } from '@/lib/store/appFeature';
 
-export const notifications: AppFeature = {};
+import { watchPushes } from './watchPushes';
+import { watchUnread } from './watchUnread';
+
+export const notifications: AppFeature = {
+  watch: (uid) => (dispatch) => {
+    const stops = [dispatch(watchUnread(uid)), ...dispatch(watchPushes(uid))];
+    return () => stops.forEach((stop) => stop());
+  },
+};

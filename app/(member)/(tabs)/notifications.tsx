@@ -1,12 +1,5 @@
-import type { ReactElement } from 'react';
+import { lazyScreen } from '@/components/shell/lazyScreen';
 
-import { Page } from '@/components/ui/Page';
-import { PageHeader } from '@/components/ui/PageHeader';
-
-export default function NotificationsRoute(): ReactElement {
-  return (
-    <Page tab title="Notifications">
-      <PageHeader tab title="Notifications" />
-    </Page>
-  );
-}
+export default lazyScreen(
+  async () => (await import('@/components/notifications/NotificationsScreen')).NotificationsScreen,
+);

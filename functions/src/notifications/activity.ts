@@ -1,6 +1,7 @@
 import type { Chirp } from '@/domain/chirps/chirp';
 import { chirpSubject } from '@/domain/chirps/subject';
 import { type Follow, type Like, LIKE_TARGETS } from '@/domain/marks';
+import { MAX_NOTIFIED_MARKS } from '@/domain/notifications/notification';
 import { routes } from '@/domain/routes';
 import { readDoc } from '@/functions/src/core/documents';
 import type { ServerContext, Trigger } from '@/functions/src/core/feature';
@@ -14,6 +15,7 @@ interface Post {
   status?: string;
   text?: string;
   reelId?: string;
+  likeCount: number;
   createdAt: number;
 }
 
@@ -38,8 +40,8 @@ function onAdmitted<Doc extends Post>(
 }
 
 async function announceRepost(ctx: ServerContext, { id, authorId, repostOfId, createdAt }: Chirp): Promise<void> {
-  const original = await readShown(ctx, `chirps/${repostOfId}`);
-  if (!original) return;
+  const original = await readShown<Chirp>(ctx, `chirps/${repostOfId}`);
+  if (!original || original.repostCount > MAX_NOTIFIED_MARKS) return;
   await notify(ctx, {
     id: `repost_${id}`,
     userId: original.authorId,
@@ -91,7 +93,7 @@ export const announceLike: Trigger<Like> = {
   async run(ctx, { path, after }) {
     const like = after && (await readDoc<Like>(ctx.db, path));
     const target = like && (await readShown(ctx, `${LIKE_TARGETS[like.targetType]}/${like.targetId}`));
-    if (!target) return;
+    if (!target || target.likeCount > MAX_NOTIFIED_MARKS) return;
     await notify(ctx, {
       id: `like_${like.id}`,
       userId: target.authorId,

@@ -1,0 +1,5 @@
+import { lazyScreen } from '@/components/shell/lazyScreen';
+
+export default lazyScreen(
+  async () => (await import('@/components/notifications/NotificationSwitchesScreen')).NotificationSwitchesScreen,
+);

@@ -29,7 +29,8 @@ export function startEmulators({ functions, keepData }: { functions: boolean; ke
     env: {
       // The CLI asks npm for the newest functions SDK at every load, which takes 10 s with no network.
       npm_config_offline: 'true',
-      JAVA_TOOL_OPTIONS: '-Xmx2g',
+      // With only its quick compiler, Java leaves the cores to the bundler and the browser.
+      JAVA_TOOL_OPTIONS: '-Xmx2g -XX:TieredStopAtLevel=1 -XX:+UseParallelGC',
       TMPDIR: statePath('tmp'),
       WRENWIRE_STATE: statePath(),
       FUNCTIONS_DISCOVERY_TIMEOUT: '120',

@@ -35,7 +35,3 @@ export function withOlder(held: History, beforeId: string, page: Message[]): His
 export function withRevised(held: History, revised: Message): History {
   return { ...held, messages: held.messages.map((message) => (message.id === revised.id ? revised : message)) };
 }
-
-export function trimmedTo(held: History, count: number): History {
-  return held.messages.length <= count ? held : { messages: held.messages.slice(0, count), reachedStart: false };
-}

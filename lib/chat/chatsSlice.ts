@@ -3,7 +3,6 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Conversation } from '@/domain/chat/conversation';
 import type { History } from '@/domain/chat/history';
 import { NO_RECEIPT, type Receipt } from '@/domain/chat/receipt';
-import { PAGE_SIZE } from '@/domain/limits';
 import { rootReducer } from '@/lib/store/rootReducer';
 
 /** All that the device holds of one chat. */
@@ -19,12 +18,10 @@ export interface Chat {
   progress: Receipt;
 }
 
-export interface ChatListState {
-  /** How many of the most recent chats the app listens to. */
-  limit: number;
-  /** The limit for which the server last answered; 0 before its first answer. */
-  answeredLimit: number;
-  hasMore: boolean;
+interface ChatListState {
+  activity: 'loading' | 'paging' | 'idle';
+  /** The last chat of the last page fetched; null when there are no more. */
+  cursor: Conversation | null;
   error: string | null;
 }
 
@@ -39,7 +36,7 @@ interface ChatsState {
 
 const initialState: ChatsState = {
   byId: {},
-  list: { limit: PAGE_SIZE, answeredLimit: 0, hasMore: false, error: null },
+  list: { activity: 'loading', cursor: null, error: null },
   openId: null,
   restored: false,
 };

@@ -1,4 +1,5 @@
-import { type Conversation, directChatId } from '@/domain/chat/conversation';
+import { type Conversation, conversationPath, directChatId } from '@/domain/chat/conversation';
+import { Refusal } from '@/domain/refusal';
 import { selectViewerId } from '@/lib/account/sessionSlice';
 import type { AppThunk } from '@/lib/store/store';
 
@@ -17,6 +18,19 @@ export const forgetChat =
   (dispatch, _getState, { local }) => {
     dispatch(chatRemoved(chatId));
     void local.writeValue(draftKey(chatId), null);
+  };
+
+/** Asks after a chat that the list's listener does not cover. A refusal is final: the person has been removed. */
+export const checkMembership =
+  (chatId: string): AppThunk<Promise<void>> =>
+  async (dispatch, _getState, { documents }) => {
+    try {
+      const conversation = await documents.get<Conversation>(conversationPath(chatId));
+      dispatch(conversation ? storeConversation(conversation) : forgetChat(chatId));
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      dispatch(forgetChat(chatId));
+    }
   };
 
 /** Resolves to the id of the viewer's chat with someone, which is created if need be. */

@@ -1,18 +1,19 @@
 import { messagesPath } from '@/domain/chat/conversation';
 import { type History, withNewest, withOlder, withRevised } from '@/domain/chat/history';
-import { type Message, MESSAGE_PAGE, messagePath } from '@/domain/chat/message';
+import { type Message, MESSAGE_PAGE, messagePath, refOf } from '@/domain/chat/message';
+import { Refusal } from '@/domain/refusal';
 import { SECOND_MS } from '@/domain/time';
 import { selectViewerId } from '@/lib/account/sessionSlice';
-import { DOCUMENT_ID, type QuerySpec, storedTime } from '@/lib/firebase/documents';
+import { DOCUMENT_ID, type QuerySpec, type Stop, storedTime } from '@/lib/firebase/documents';
 import type { AppThunk, RootState } from '@/lib/store/store';
 
-import { type Chat, chatChanged, selectChat } from './chatsSlice';
+import { type Chat, chatChanged, chatClosed, chatOpened, selectChat } from './chatsSlice';
 
 /** A message is stamped when its request arrives, so one can appear slightly behind another that is already held. */
 const OVERLAP_MS = SECOND_MS;
 
 /** The newest page from `since` on. Rules refuse a query that could reach back past the viewer's joining. */
-export function newestMessages(state: RootState, { conversation }: Chat, since = 0): QuerySpec {
+function newestMessages(state: RootState, { conversation }: Chat, since = 0): QuerySpec {
   const joinedAt = conversation.joinedAt[selectViewerId(state)] ?? 0;
   return {
     collection: messagesPath(conversation.id),
@@ -30,8 +31,29 @@ const changeHistory =
   (dispatch, getState) =>
     void dispatch(chatChanged({ id, history: change(selectChat(getState(), id)?.history ?? null) }));
 
-export const takeNewest = (chatId: string, page: Message[]): AppThunk =>
+const takeNewest = (chatId: string, page: Message[]): AppThunk =>
   changeHistory(chatId, (held) => withNewest(held, page));
+
+/** The open chat hears of messages directly, without waiting for the server to move it up the list. */
+export const watchMessages =
+  (chatId: string, onFailing: (failing: boolean) => void): AppThunk<Stop> =>
+  (dispatch, getState, { documents }) => {
+    const chat = selectChat(getState(), chatId);
+    if (!chat) return () => undefined;
+    dispatch(chatOpened(chatId));
+    const stop = documents.watchList<Message>(
+      newestMessages(getState(), chat),
+      (page) => {
+        dispatch(takeNewest(chatId, page));
+        onFailing(false);
+      },
+      (error) => onFailing(!(error instanceof Refusal)),
+    );
+    return () => {
+      stop();
+      dispatch(chatClosed(chatId));
+    };
+  };
 
 /** Fetches what has been said since the newest message held: one page, however long the absence. */
 export const fetchNewer =
@@ -75,4 +97,13 @@ export const fetchRevisions =
       if (revised) dispatch(changeHistory(id, (held) => held && withRevised(held, revised)));
     }
     dispatch(chatChanged({ id, revision }));
+  };
+
+export const deleteMessage =
+  (message: Message): AppThunk<Promise<void>> =>
+  async (dispatch, _getState, { call }) => {
+    await call('deleteMessage', refOf(message));
+    const { id, conversationId, senderId, kind, createdAt } = message;
+    const deleted: Message = { id, conversationId, senderId, kind, createdAt, status: 'deleted' };
+    dispatch(changeHistory(conversationId, (held) => held && withRevised(held, deleted)));
   };

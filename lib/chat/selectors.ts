@@ -3,12 +3,15 @@ import { createSelector } from '@reduxjs/toolkit';
 import { chatMutePath, type Conversation, peerIn } from '@/domain/chat/conversation';
 import { isGroupEvent, isIncoming, type Message } from '@/domain/chat/message';
 import { unreadAmong } from '@/domain/chat/receipt';
-import { DELETED_USER_NAME } from '@/domain/people/user';
+import { distinct } from '@/domain/collections';
+import { nameOf } from '@/domain/people/user';
 import { selectViewerId } from '@/lib/account/sessionSlice';
 import { selectIsMarked } from '@/lib/marks/marks';
 import { isOfKind, type OutboxEntry } from '@/lib/outbox/entry';
 import { selectOutbox } from '@/lib/outbox/outboxSlice';
+import { selectIsBlocked } from '@/lib/people/blocks';
 import { selectLens } from '@/lib/people/lens';
+import { selectIsForeground } from '@/lib/store/deviceSlice';
 import { selectUser } from '@/lib/store/entities';
 import type { RootState } from '@/lib/store/store';
 
@@ -88,7 +91,7 @@ export function selectUnreadTotal(state: RootState): number {
 /** Empty until the profile has loaded. */
 export function selectPersonName(state: RootState, userId: string): string {
   const user = selectUser(state, userId);
-  return user?.deleted ? DELETED_USER_NAME : (user?.displayName ?? '');
+  return user ? nameOf(user) : '';
 }
 
 export const selectPeerId: OfChat<string | null> = (state, id) => {
@@ -100,3 +103,19 @@ export const selectChatTitle: OfChat<string> = (state, id) => {
   const peerId = selectPeerId(state, id);
   return (peerId ? selectPersonName(state, peerId) : selectConversation(state, id)?.name) || 'Chat';
 };
+
+/** Whether a block or a deleted account has ended a direct chat. Its history can still be read. */
+export const selectIsFrozen: OfChat<boolean> = (state, id) => {
+  const peerId = selectPeerId(state, id);
+  return peerId !== null && (selectIsBlocked(state, peerId) || selectUser(state, peerId)?.deleted === true);
+};
+
+/** Whether the person is looking at the chat. */
+export const selectIsInView: OfChat<boolean> = (state, id) =>
+  selectChatsState(state).openId === id && selectIsForeground(state);
+
+/** Everyone whose name the chat's row or messages show. */
+export function peopleNamedIn({ conversation, history }: Chat): string[] {
+  const inMessages = (history?.messages ?? []).flatMap(({ senderId, subjectIds = [] }) => [senderId, ...subjectIds]);
+  return distinct([...(conversation.type === 'direct' ? conversation.memberIds : []), ...inMessages]);
+}

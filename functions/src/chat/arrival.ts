@@ -2,11 +2,12 @@ import { type ChatMute, type Conversation, conversationPath } from '@/domain/cha
 import { isGroupEvent, type Message, messageKey, refOf } from '@/domain/chat/message';
 import { recipientsOf } from '@/domain/chat/receipt';
 import { MAX_CHARS } from '@/domain/limits';
+import { routes } from '@/domain/routes';
 import { fitsLimit } from '@/domain/text/graphemes';
 import { pauseIfOverLimit } from '@/functions/src/core/allowance';
 import { readDoc, readQuery } from '@/functions/src/core/documents';
 import type { Change, ServerContext } from '@/functions/src/core/feature';
-import { notify } from '@/functions/src/notifications/notify';
+import { type Notice, notifyAll } from '@/functions/src/notifications/notify';
 
 import { filesAreAllowed } from './files';
 import { markRejected } from './revisions';
@@ -26,17 +27,16 @@ function moveChatUp({ db }: ServerContext, { conversationId, createdAt }: Messag
 async function notifyRecipients(ctx: ServerContext, conversation: Conversation, message: Message): Promise<void> {
   const mutes = await readQuery<ChatMute>(ctx.db.collection('chatMutes').where('conversationId', '==', conversation.id));
   const userIds = recipientsOf(conversation, message).filter((id) => !mutes.some(({ userId }) => userId === id));
-  await Promise.all(
-    userIds.map((userId) =>
-      notify(ctx, {
-        id: `message_${messageKey(refOf(message))}_${userId}`,
-        userId,
-        type: 'message',
-        actorId: message.senderId,
-        targetId: conversation.id,
-      }),
-    ),
-  );
+  const notice: Notice = {
+    id: `message_${conversation.id}`,
+    at: message.createdAt,
+    type: 'message',
+    actorId: message.senderId,
+    targetType: 'chat',
+    targetId: conversation.id,
+    path: routes.chat(conversation.id),
+  };
+  await notifyAll(ctx, notice, userIds);
 }
 
 export async function admitMessage(ctx: ServerContext, { path, before }: Change<Message>): Promise<void> {

@@ -7,7 +7,7 @@ import type { User } from '@/domain/people/user';
 import { Refusal } from '@/domain/refusal';
 import { readDoc } from '@/functions/src/core/documents';
 import type { Callable } from '@/functions/src/core/feature';
-import { areBlocked } from '@/functions/src/people/blocks';
+import { areBlocked } from '@/functions/src/people/circle';
 
 /** A stranger gets the same answer as for a chat that does not exist. */
 export async function requireMembership(

@@ -1,9 +1,9 @@
 import { type Conversation, conversationPath, messagesPath, wasMemberAt } from '@/domain/chat/conversation';
 import { isGroupEvent, type Message, messagePath, type MessageRef, parseMessageKey } from '@/domain/chat/message';
+import { summaryOf } from '@/domain/chat/wording';
 import type { ReportedContent } from '@/domain/moderation/target';
 import { readDoc, readQuery } from '@/functions/src/core/documents';
 import type { Moderated, ServerContext } from '@/functions/src/core/feature';
-import { summaryOf } from '@/domain/chat/wording';
 
 import { markHidden, markRestored, type Withheld, withheldPath } from './revisions';
 

@@ -2,7 +2,7 @@ import { lazyScreen } from '@/components/shell/lazyScreen';
 import { openSheet } from '@/components/ui/sheets';
 import type { MessageBody } from '@/domain/chat/message';
 
-const ShareSheet = lazyScreen(async () => (await import('./ShareToChatSheet')).ShareToChatSheet);
+const ShareSheet = lazyScreen(async () => (await import('./screens')).ShareToChatSheet);
 
 export function openShareToChat(shared: { chirpId: string } | { reelId: string }): void {
   const body: MessageBody =

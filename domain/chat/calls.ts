@@ -3,10 +3,8 @@ import { z } from 'zod';
 import { MAX_CHARS } from '@/domain/limits';
 import { idSchema, textSchema } from '@/domain/schemas';
 
-import { type Conversation, GROUP_SIZE } from './conversation';
+import { type Conversation, GROUP_FULL, GROUP_SIZE } from './conversation';
 import type { MessageRef } from './message';
-
-export const GROUP_FULL = `A group can have at most ${GROUP_SIZE.max} members.`;
 
 export const groupNameSchema = textSchema(MAX_CHARS.groupName, 'Give the group a name.').transform((name) =>
   name.replace(/\s+/g, ' '),

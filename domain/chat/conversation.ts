@@ -1,4 +1,5 @@
 export const GROUP_SIZE = { min: 3, max: 50 } as const;
+export const GROUP_FULL = `A group can have at most ${GROUP_SIZE.max} members.`;
 
 /** `conversations/{id}`. Only the server writes it, and it holds nothing that anyone said. */
 export interface Conversation {
@@ -33,6 +34,14 @@ export interface ChatMute {
 export function directChatId(oneId: string, otherId: string): string {
   return [oneId, otherId].sort().join('_');
 }
+
+/** The two people whom a direct chat's id names; nobody for a group's. */
+export function pairOf(chatId: string): string[] {
+  return chatId.includes('_') ? chatId.split('_') : [];
+}
+
+/** Ids also come from links, where they can be anything. */
+export const isChatId = (id: string): boolean => /^[A-Za-z0-9]{1,64}(_[A-Za-z0-9]{1,64})?$/.test(id);
 
 export function othersIn({ memberIds }: Conversation, uid: string): string[] {
   return memberIds.filter((id) => id !== uid);

@@ -25,14 +25,12 @@ declare module '@/lib/outbox/entry' {
   }
 }
 
-export const laneOf = (chatId: string): string => `chat:${chatId}`;
-
 /** Queues a message, which shows at once and is sent in its turn. Returns its id. */
 export const sendMessage =
   (conversationId: string, body: MessageBody, id: string = newId()): AppThunk<string> =>
   (_dispatch, getState, { outbox }) => {
     const payload = { conversationId, senderId: selectViewerId(getState()), body };
-    void outbox.add({ id, lane: laneOf(conversationId), kind: 'message', payload });
+    void outbox.add({ id, lane: `chat:${conversationId}`, kind: 'message', payload });
     return id;
   };
 
@@ -48,6 +46,13 @@ export const discardMessage =
   (id: string): AppThunk =>
   (_dispatch, _getState, { outbox }) =>
     outbox.discard(id);
+
+/** In the open chat, the bubble says so itself. */
+export const warnOfUnsent =
+  (chatId: string): AppThunk =>
+  (dispatch, getState) => {
+    if (selectChatsState(getState()).openId !== chatId) dispatch(toast('A message wasn’t sent.', routes.chat(chatId)));
+  };
 
 /** Rules give no reason, so it is worked out from what the app knows. */
 function explainRefusal(state: RootState, now: number): Refusal {
@@ -75,12 +80,9 @@ export const messageCourier: Courier<'message'> = {
   gaveUp:
     ({ id, state, payload: { conversationId } }) =>
     (dispatch, getState) => {
-      const { byId, openId, restored } = selectChatsState(getState());
-      if (state === 'refused' && restored && !byId[conversationId]) {
-        dispatch(discardMessage(id));
-        dispatch(toastError('A message wasn’t sent, because you’re no longer in that chat.'));
-      } else if (openId !== conversationId) {
-        dispatch(toast('A message wasn’t sent.', routes.chat(conversationId)));
-      }
+      const { byId, restored } = selectChatsState(getState());
+      if (state !== 'refused' || !restored || byId[conversationId]) return dispatch(warnOfUnsent(conversationId));
+      dispatch(discardMessage(id));
+      dispatch(toastError('A message wasn’t sent, because you’re no longer in that chat.'));
     },
 };

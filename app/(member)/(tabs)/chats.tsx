@@ -1,12 +1,3 @@
-import type { ReactElement } from 'react';
+import { lazyScreen } from '@/components/shell/lazyScreen';
 
-import { Page } from '@/components/ui/Page';
-import { PageHeader } from '@/components/ui/PageHeader';
-
-export default function ChatsRoute(): ReactElement {
-  return (
-    <Page tab title="Chats">
-      <PageHeader tab title="Chats" />
-    </Page>
-  );
-}
+export default lazyScreen(async () => (await import('@/components/chat/screens')).ChatsScreen);

@@ -32,7 +32,7 @@ async function notifyRecipients(ctx: ServerContext, conversation: Conversation, 
     at: message.createdAt,
     type: 'message',
     actorId: message.senderId,
-    targetType: 'chat',
+    targetType: 'conversation',
     targetId: conversation.id,
     path: routes.chat(conversation.id),
   };

@@ -2,11 +2,12 @@ import { messageRefSchema } from '@/domain/chat/calls';
 import { wasMemberAt } from '@/domain/chat/conversation';
 import { type Message, type MessageContent, messagePath } from '@/domain/chat/message';
 import { distinct } from '@/domain/collections';
-import { MAX_CHAT_BYTES } from '@/domain/media/limits';
+import { MAX_MEDIA_BYTES } from '@/domain/media/limits';
 import { Refusal } from '@/domain/refusal';
 import { HOUR_MS } from '@/domain/time';
 import { readDoc } from '@/functions/src/core/documents';
 import type { Callable, Change, ServerContext } from '@/functions/src/core/feature';
+import { removeMedia } from '@/functions/src/media/removals';
 
 import { requireMembership } from './conversations';
 import { WITHHELD } from './revisions';
@@ -21,7 +22,7 @@ function filesOf(content: MessageContent | null): string[] {
 /** The app checks before it uploads, but only the store knows what really arrived. */
 export async function filesAreAllowed({ media }: ServerContext, message: Message): Promise<boolean> {
   const files = await Promise.all(filesOf(message).map((key) => media?.describe(key)));
-  return files.every((file) => file && file.bytes <= MAX_CHAT_BYTES);
+  return files.every((file) => file && file.bytes <= MAX_MEDIA_BYTES.chat);
 }
 
 export async function isFileInUse({ db }: ServerContext, key: string): Promise<boolean> {
@@ -35,11 +36,11 @@ export async function isFileInUse({ db }: ServerContext, key: string): Promise<b
   return answers.some(({ empty }) => !empty);
 }
 
-/** Deletes the files that a write let go of. As a trigger, it is repeated until the store has done so. */
+/** Deletes the files that a write let go of. As a trigger, it covers every way in which a message can lose them. */
 export async function removeDroppedFiles(ctx: ServerContext, { before, after }: Change<MessageContent>): Promise<void> {
   const kept = filesOf(after);
   for (const key of filesOf(before)) {
-    if (!kept.includes(key) && !(await isFileInUse(ctx, key))) await ctx.media?.remove(key);
+    if (!kept.includes(key) && !(await isFileInUse(ctx, key))) await removeMedia(ctx, key);
   }
 }
 

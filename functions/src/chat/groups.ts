@@ -3,7 +3,6 @@ import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/fir
 import {
   addToGroupSchema,
   createGroupSchema,
-  GROUP_FULL,
   removeFromGroupSchema,
   renameGroupSchema,
 } from '@/domain/chat/calls';
@@ -11,6 +10,7 @@ import {
   chatMutePath,
   type Conversation,
   conversationPath,
+  GROUP_FULL,
   GROUP_SIZE,
   messagesPath,
   othersIn,

@@ -3,7 +3,8 @@ import { Platform, Pressable, View } from 'react-native';
 
 import { ChirpPreview } from '@/components/chirps/ChirpPreview';
 import { LinkedText } from '@/components/chirps/LinkedText';
-import { ReelPreview } from '@/components/reels/ReelPreview';
+import { Button } from '@/components/ui/Button';
+import { routes } from '@/domain/routes';
 import { classes } from '@/components/ui/classes';
 import { Txt } from '@/components/ui/Txt';
 import { summaryOf } from '@/domain/chat/wording';
@@ -38,7 +39,11 @@ function Holdable({ whole = false, onMenu, ...props }: HoldableProps): ReactElem
   );
 }
 
-export function Bubble({ endsRun, onView, ...props }: BubbleProps & { endsRun: boolean; onView(): void }): ReactElement {
+export function Bubble({
+  endsRun,
+  onView,
+  ...props
+}: BubbleProps & { endsRun: boolean; onView(): void }): ReactElement {
   const { message, own, onMenu } = props;
   const { kind, status, text = '', sharedId } = message;
   const shape = classes('rounded-[18px]', endsRun && (own ? 'rounded-br-md' : 'rounded-bl-md'));
@@ -65,7 +70,11 @@ export function Bubble({ endsRun, onView, ...props }: BubbleProps & { endsRun: b
   if (sharedId) {
     return (
       <View className={classes('max-w-full', kind === 'chirpShare' && 'w-[300px]')}>
-        {kind === 'chirpShare' ? <ChirpPreview chirpId={sharedId} /> : <ReelPreview reelId={sharedId} />}
+        {kind === 'chirpShare' ? (
+          <ChirpPreview chirpId={sharedId} />
+        ) : (
+          <Button look="quiet" icon="play" title="Watch the Reel" href={routes.reel(sharedId)} />
+        )}
         {/* The card takes its own touches, so its caption is what can be held. */}
         <Holdable whole onMenu={onMenu} className="min-h-8 flex-row flex-wrap items-center gap-x-2 px-2 py-1.5">
           <Txt variant="meta" color="faint">

@@ -53,7 +53,15 @@ export function ChatComposer({ chatId }: { chatId: string }): ReactElement {
         max={MAX_CHARS.message}
         onChangeText={type}
         onSend={send}
-        before={<IconButton icon="image-outline" label="Attach a photo or video" color="soft" size={24} onPress={() => void attach()} />}
+        before={
+          <IconButton
+            icon="image-outline"
+            label="Attach a photo or video"
+            color="soft"
+            size={24}
+            onPress={() => void attach()}
+          />
+        }
         whenEmpty={<MicButton take={take} recording={voice.phase === 'recording'} />}
       />
       {/* It covers the field rather than replacing it, since the button under the finger must stay mounted. */}

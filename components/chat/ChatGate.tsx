@@ -32,7 +32,12 @@ export function ChatGate({ chatId, children }: ChatGateProps): ReactElement {
     <View className="flex-1">
       <PageHeader title="Chat" backTo={routes.chats} />
       {gone ? (
-        <EmptyState icon="lock-outline" color="soft" title="You’re not in this chat" message="Only its members can read it.">
+        <EmptyState
+          icon="lock-outline"
+          color="soft"
+          title="You’re not in this chat"
+          message="Only its members can read it."
+        >
           <Button small look="quiet" title="Go to Chats" href={routes.chats} />
         </EmptyState>
       ) : (

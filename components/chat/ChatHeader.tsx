@@ -39,7 +39,12 @@ export function ChatHeader({ chatId }: { chatId: string }): ReactElement {
           </Txt>
         </View>
       </Tap>
-      <IconButton icon="information-outline" color="soft" label={isGroup ? 'Group info' : 'Chat info'} href={infoPath} />
+      <IconButton
+        icon="information-outline"
+        color="soft"
+        label={isGroup ? 'Group info' : 'Chat info'}
+        href={infoPath}
+      />
     </View>
   );
 }

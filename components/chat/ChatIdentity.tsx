@@ -29,7 +29,12 @@ export function ChatName({ chatId, variant = 'body', numberOfLines = 1 }: ChatNa
   const title = useAppSelector((state) => selectChatTitle(state, chatId));
   if (peerId) return <UserName userId={peerId} variant={variant} numberOfLines={numberOfLines} />;
   return (
-    <Txt variant={variant} weight={variant === 'body' ? 'strong' : 'heavy'} numberOfLines={numberOfLines} className="shrink">
+    <Txt
+      variant={variant}
+      weight={variant === 'body' ? 'strong' : 'heavy'}
+      numberOfLines={numberOfLines}
+      className="shrink"
+    >
       {title}
     </Txt>
   );

@@ -79,11 +79,17 @@ function ChatInfo({ conversation }: { conversation: Conversation }): ReactElemen
         ) : (
           <>
             <GroupMembers group={conversation} isAdmin={isAdmin} />
-            <Button look="danger" icon="exit-to-app" title="Leave group" onPress={() => void dispatch(askToLeave(chatId))} />
+            <Button
+              look="danger"
+              icon="exit-to-app"
+              title="Leave group"
+              onPress={() => void dispatch(askToLeave(chatId))}
+            />
           </>
         )}
         <Txt variant="small" color="faint" className="px-4 text-center">
-          Only members can open this chat. It isn’t end-to-end encrypted: moderators see a reported message and the few before it.
+          Only members can open this chat. It isn’t end-to-end encrypted: moderators see a reported message and the few
+          before it.
         </Txt>
       </ScrollView>
     </>
@@ -93,7 +99,9 @@ function ChatInfo({ conversation }: { conversation: Conversation }): ReactElemen
 export function ChatInfoScreen({ chatId }: { chatId: string }): ReactElement {
   return (
     <Page title="Chat info">
-      <ChatGate key={chatId} chatId={chatId}>{(conversation) => <ChatInfo conversation={conversation} />}</ChatGate>
+      <ChatGate key={chatId} chatId={chatId}>
+        {(conversation) => <ChatInfo conversation={conversation} />}
+      </ChatGate>
     </Page>
   );
 }

@@ -5,9 +5,7 @@ import { View } from 'react-native';
 export function ChatPanes({ list, children }: { list: ReactNode; children: ReactNode }): ReactElement {
   return (
     <View className="flex-1 flex-row">
-      {list ? (
-        <View className={children ? 'w-2/5 max-w-[360px] border-r border-line' : 'flex-1'}>{list}</View>
-      ) : null}
+      {list ? <View className={children ? 'w-2/5 max-w-[360px] border-r border-line' : 'flex-1'}>{list}</View> : null}
       {children ? <View className="flex-1 justify-center">{children}</View> : null}
     </View>
   );

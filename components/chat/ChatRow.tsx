@@ -32,7 +32,8 @@ export const ChatRow = memo(function ChatRow({ chatId, selected, onChoose }: Cha
   const muted = useAppSelector((state) => selectIsMuted(state, chatId));
   const failed = useAppSelector((state) => selectThread(state, chatId).some(({ unsent }) => unsent?.failure));
   const time = useAppSelector(
-    (state) => selectThread(state, chatId).at(-1)?.message.createdAt ?? selectConversation(state, chatId)?.lastMessageAt,
+    (state) =>
+      selectThread(state, chatId).at(-1)?.message.createdAt ?? selectConversation(state, chatId)?.lastMessageAt,
   );
   const facts = [title, unread > 0 && `${unread} unread`, muted && 'muted', failed && 'not sent', preview];
 

@@ -28,8 +28,8 @@ function OpenChat({ chatId }: { chatId: string }): ReactElement {
   return (
     <>
       <View className="border-b border-line">
-      <ChatHeader chatId={chatId} />
-      <OfflineBanner unreachable={failing} />
+        <ChatHeader chatId={chatId} />
+        <OfflineBanner unreachable={failing} />
       </View>
       <MessageList chatId={chatId} />
       {frozen ? (

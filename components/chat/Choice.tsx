@@ -24,9 +24,20 @@ export function toggled(ids: readonly string[], id: string): string[] {
   return ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id];
 }
 
-function Choice({ avatar, name, detail, checked, onPress }: ChoiceProps & { avatar: ReactNode; name: ReactNode; detail: string }): ReactElement {
+function Choice({
+  avatar,
+  name,
+  detail,
+  checked,
+  onPress,
+}: ChoiceProps & { avatar: ReactNode; name: ReactNode; detail: string }): ReactElement {
   return (
-    <Tap role="checkbox" aria-checked={checked} onPress={onPress} className="flex-row items-center gap-3 px-4 py-2.5 web:hover:bg-white/[0.03]">
+    <Tap
+      role="checkbox"
+      aria-checked={checked}
+      onPress={onPress}
+      className="flex-row items-center gap-3 px-4 py-2.5 web:hover:bg-white/[0.03]"
+    >
       {avatar}
       <View className="flex-1">
         {name}
@@ -55,6 +66,10 @@ export function NobodyToChoose({ query }: { query: string }): ReactElement {
   return query.trim() ? (
     <EmptyState icon="account-search-outline" title="Nobody found" message="Check the spelling, or try their handle." />
   ) : (
-    <EmptyState icon="account-search-outline" title="Find someone" message="Search by name or handle. People you follow are listed here." />
+    <EmptyState
+      icon="account-search-outline"
+      title="Find someone"
+      message="Search by name or handle. People you follow are listed here."
+    />
   );
 }

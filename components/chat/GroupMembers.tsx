@@ -23,7 +23,15 @@ function RemoveButton({ chatId, userId }: { chatId: string; userId: string }): R
       await run(removeFromGroup(chatId, userId));
   }
 
-  return <IconButton icon="account-remove-outline" label={`Remove ${name}`} color="soft" disabled={busy} onPress={() => void remove()} />;
+  return (
+    <IconButton
+      icon="account-remove-outline"
+      label={`Remove ${name}`}
+      color="soft"
+      disabled={busy}
+      onPress={() => void remove()}
+    />
+  );
 }
 
 const ADMIN = (

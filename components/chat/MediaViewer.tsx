@@ -27,12 +27,28 @@ function Shown({ message }: { message: Message }): ReactElement {
   if (!urls) return <Spinner large />;
   if (message.kind === 'video') {
     return (
-      <VideoPlayer playing controls uri={urls.url} poster={urls.thumbUrl} muted={muted} onError={onError} onSoundBlocked={() => setMuted(true)} />
+      <VideoPlayer
+        playing
+        controls
+        uri={urls.url}
+        poster={urls.thumbUrl}
+        muted={muted}
+        onError={onError}
+        onSoundBlocked={() => setMuted(true)}
+      />
     );
   }
   return (
     <ScrollView maximumZoomScale={MAX_ZOOM} contentContainerClassName="flex-1">
-      <Image alt="Photo" accessibilityLabel="Photo" source={urls.url} contentFit="contain" cachePolicy="memory" onError={onError} style={StyleSheet.absoluteFill} />
+      <Image
+        alt="Photo"
+        accessibilityLabel="Photo"
+        source={urls.url}
+        contentFit="contain"
+        cachePolicy="memory"
+        onError={onError}
+        style={StyleSheet.absoluteFill}
+      />
     </ScrollView>
   );
 }
@@ -41,7 +57,13 @@ function Shown({ message }: { message: Message }): ReactElement {
 export function MediaViewer({ message, onClose }: { message: Message; onClose(): void }): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={summaryOf(message)} onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={summaryOf(message)}
+      onRequestClose={onClose}
+    >
       <View className="flex-1 bg-black" style={{ paddingTop: top, paddingBottom: bottom }}>
         <View className="flex-row items-center gap-3 p-3">
           <IconButton icon="close" label="Close" look="glass" onPress={onClose} />

@@ -55,7 +55,12 @@ function Messages({ chatId, rows }: { chatId: string; rows: ThreadRow[] }): Reac
         keyExtractor={({ message }) => message.id}
         getItemType={({ message }) => message.kind}
         renderItem={({ item }) => (
-          <MessageRow {...item} inGroup={inGroup} startsUnread={item.message.id === firstUnreadId} onView={setViewing} />
+          <MessageRow
+            {...item}
+            inGroup={inGroup}
+            startsUnread={item.message.id === firstUnreadId}
+            onView={setViewing}
+          />
         )}
         maintainVisibleContentPosition={FROM_THE_BOTTOM}
         viewabilityConfig={ON_SCREEN}
@@ -68,14 +73,20 @@ function Messages({ chatId, rows }: { chatId: string; rows: ThreadRow[] }): Reac
         ListHeaderComponent={
           <View className="h-12 items-center justify-center">
             {older.state === 'loading' && <Spinner label="Loading earlier messages" />}
-            {older.state === 'failed' && <Button small look="text" title="Load earlier messages" onPress={older.load} />}
+            {older.state === 'failed' && (
+              <Button small look="text" title="Load earlier messages" onPress={older.load} />
+            )}
           </View>
         }
         ListFooterComponent={<View className="h-3" />}
       />
       {!atEnd && (
         <View className="absolute bottom-3 right-3 rounded-full border border-white/15 bg-hover">
-          <IconButton icon="chevron-down" label={unread > 0 ? `Go to ${unread} new` : 'Go to the latest'} onPress={toEnd} />
+          <IconButton
+            icon="chevron-down"
+            label={unread > 0 ? `Go to ${unread} new` : 'Go to the latest'}
+            onPress={toEnd}
+          />
           <CountBadge count={unread} className="absolute -right-1 -top-1" />
         </View>
       )}

@@ -40,7 +40,12 @@ function Ticks({ message, unsent, color }: BubbleProps & { color: ColorName }): 
   // Read ticks sit in a filled pill, so that colour is not all that tells them from delivered ones.
   const [fill, ink] = color === 'page' ? (['bg-page', 'link'] as const) : (['bg-link', 'page'] as const);
   return (
-    <View accessible role="img" aria-label={label} className={classes('rounded-full px-[3px]', stage === 'read' && fill)}>
+    <View
+      accessible
+      role="img"
+      aria-label={label}
+      className={classes('rounded-full px-[3px]', stage === 'read' && fill)}
+    >
       <Icon name={icon} size={14} color={stage === 'read' ? ink : color} />
     </View>
   );

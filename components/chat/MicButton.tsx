@@ -56,7 +56,12 @@ export function MicButton({ take, recording }: { take: VoiceTake; recording: boo
       onResponderTerminate={() => void take.end('keep')}
       {...withoutTouch}
     >
-      <View className={classes('items-center justify-center rounded-full', recording ? 'h-12 w-12 bg-bad' : 'h-10 w-10 bg-accent')}>
+      <View
+        className={classes(
+          'items-center justify-center rounded-full',
+          recording ? 'h-12 w-12 bg-bad' : 'h-10 w-10 bg-accent',
+        )}
+      >
         <Icon name="microphone" color="page" />
       </View>
     </View>

@@ -37,10 +37,21 @@ export function PeoplePicker({ memberIds, chosen, onChange }: PeoplePickerProps)
 
   return (
     <View className="flex-1">
-      <SearchField label="Search people" placeholder="Search people" value={query} onChangeText={setQuery} className="px-4 pb-2" />
+      <SearchField
+        label="Search people"
+        placeholder="Search people"
+        value={query}
+        onChangeText={setQuery}
+        className="px-4 pb-2"
+      />
       {chosen.length > 0 && (
         <View>
-          <ScrollView horizontal keyboardShouldPersistTaps="handled" showsHorizontalScrollIndicator={false} contentContainerClassName="gap-2 px-4">
+          <ScrollView
+            horizontal
+            keyboardShouldPersistTaps="handled"
+            showsHorizontalScrollIndicator={false}
+            contentContainerClassName="gap-2 px-4"
+          >
             {[...chosen].reverse().map((userId) => (
               <ChosenChip key={userId} userId={userId} onPress={() => toggle(userId)} />
             ))}
@@ -51,7 +62,9 @@ export function PeoplePicker({ memberIds, chosen, onChange }: PeoplePickerProps)
         pages={pages}
         items={pages.items.filter((userId) => !memberIds.includes(userId))}
         keyExtractor={(userId) => userId}
-        renderItem={({ item }) => <PersonChoice userId={item} checked={chosen.includes(item)} onPress={() => toggle(item)} />}
+        renderItem={({ item }) => (
+          <PersonChoice userId={item} checked={chosen.includes(item)} onPress={() => toggle(item)} />
+        )}
         empty={<NobodyToChoose query={query} />}
       />
     </View>

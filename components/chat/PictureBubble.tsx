@@ -15,7 +15,11 @@ import { type BubbleProps, MessageStamp } from './MessageStamp';
 const CAPTION = 'absolute bottom-2 rounded-full bg-page/80 px-2 py-0.5';
 
 /** A photo, or a video's first frame. It has its final size from the start, so nothing moves when it loads. */
-export function PictureBubble({ shape, onView, ...props }: BubbleProps & { shape: string; onView(): void }): ReactElement {
+export function PictureBubble({
+  shape,
+  onView,
+  ...props
+}: BubbleProps & { shape: string; onView(): void }): ReactElement {
   const { message, unsent, onMenu } = props;
   const { value: urls, error } = useMessageUrls(message);
   const isVideo = message.kind === 'video';

@@ -45,7 +45,12 @@ export function HandsFreeBar({ voice, take }: { voice: VoiceState; take: VoiceTa
   const levels = voice.phase === 'kept' ? voice.levels : voice.levels.slice(-WAVEFORM_BARS);
   return (
     <View className="flex-row items-center gap-3 border-t border-line px-3 py-[9px]">
-      <IconButton icon="trash-can-outline" label="Discard recording" color="bad" onPress={() => void take.end('discard')} />
+      <IconButton
+        icon="trash-can-outline"
+        label="Discard recording"
+        color="bad"
+        onPress={() => void take.end('discard')}
+      />
       <Elapsed voice={voice} />
       <View className="flex-1 items-end overflow-hidden">
         <View className="w-full max-w-48">

@@ -33,7 +33,13 @@ export function ShareToChatSheet({ body, onSent }: { body: MessageBody; onSent()
 
   return (
     <View className="flex-1">
-      <SearchField label="Search chats and people" placeholder="Search chats and people" value={query} onChangeText={setQuery} className="px-4 pb-2" />
+      <SearchField
+        label="Search chats and people"
+        placeholder="Search chats and people"
+        value={query}
+        onChangeText={setQuery}
+        className="px-4 pb-2"
+      />
       <PagedList<{ chatId: string; userId?: string }>
         pages={people}
         items={[...chatIds.map((chatId) => ({ chatId })), ...newChats]}

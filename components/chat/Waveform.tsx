@@ -13,7 +13,11 @@ interface WaveformProps {
   lit?: number;
 }
 
-export const Waveform = memo(function Waveform({ waveform, color, lit = waveform.length }: WaveformProps): ReactElement {
+export const Waveform = memo(function Waveform({
+  waveform,
+  color,
+  lit = waveform.length,
+}: WaveformProps): ReactElement {
   const { silent, loudest } = BAR_HEIGHT;
   return (
     <View aria-hidden className="flex-row items-center justify-between" style={{ height: loudest }}>

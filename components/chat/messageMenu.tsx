@@ -33,7 +33,11 @@ function Recipients({ message }: { message: Message }): ReactNode {
   return recipientsOf(chat.conversation, message).map((userId) => {
     const tick = tickFrom(chat.receipts[userId], message);
     const { icon, label } = STAGES[tick];
-    const end = <View><Pill icon={icon} title={label} color={tick === 'read' ? 'link' : 'soft'} /></View>;
+    const end = (
+      <View>
+        <Pill icon={icon} title={label} color={tick === 'read' ? 'link' : 'soft'} />
+      </View>
+    );
     return <PersonRow key={userId} userId={userId} end={end} />;
   });
 }
@@ -52,10 +56,13 @@ const sendersActions =
     if (unsent) {
       // One that is on the wire may arrive whatever is done here.
       const stoppable = unsent.failure !== null || unsent.progress !== null || !selectIsOnline(getState());
-      return [stoppable && { icon: 'close', title: 'Don’t send', destructive: true, onPress: () => dispatch(unsent.discard) }];
+      return [
+        stoppable && { icon: 'close', title: 'Don’t send', destructive: true, onPress: () => dispatch(unsent.discard) },
+      ];
     }
     const inGroup = selectPeerId(getState(), message.conversationId) === null;
-    const showRecipients = (): void => openSheet({ title: 'Who has read it', render: () => <Recipients message={message} /> });
+    const showRecipients = (): void =>
+      openSheet({ title: 'Who has read it', render: () => <Recipients message={message} /> });
     return [
       inGroup && message.status === 'sent' && { icon: 'check-all', title: 'Who has read it', onPress: showRecipients },
       message.status !== 'deleted' && {
@@ -73,7 +80,8 @@ const recipientsActions =
     const sender = selectUser(getState(), message.senderId);
     return [
       // Deleting a message doesn't put it beyond a report.
-      ['sent', 'deleted'].includes(message.status) && reportAction({ targetType: 'message', targetId: messageKey(refOf(message)) }),
+      ['sent', 'deleted'].includes(message.status) &&
+        reportAction({ targetType: 'message', targetId: messageKey(refOf(message)) }),
       sender && !sender.deleted && !selectIsBlocked(getState(), sender.id) && blockAction(dispatch, sender),
     ];
   };
@@ -83,8 +91,14 @@ export const openMessageMenu =
   (dispatch, getState) => {
     const { text, senderId, createdAt } = message;
     const actions: Actions = [
-      text !== undefined && { icon: 'content-copy', title: 'Copy text', onPress: () => void dispatch(copyText(text)) },
-      ...dispatch(senderId === selectViewerId(getState()) ? sendersActions(message, unsent) : recipientsActions(message)),
+      text !== undefined && {
+        icon: 'content-copy',
+        title: 'Copy text',
+        onPress: () => void dispatch(copyText(text, 'Copied')),
+      },
+      ...dispatch(
+        senderId === selectViewerId(getState()) ? sendersActions(message, unsent) : recipientsActions(message),
+      ),
     ];
     if (!actions.some(Boolean)) return;
     haptic('medium');

@@ -34,7 +34,11 @@ export type FileUrls = Omit<MessageUrls, 'lastsMs'>;
 
 export function attachmentOf({ type, width, height, durationSec, thumbnail, ...file }: PreparedMedia): Attachment {
   const aspect = bubbleAspect(width / height);
-  return { file, thumbnail, body: type === 'photo' ? { kind: 'image', aspect } : { kind: 'video', aspect, durationSec } };
+  return {
+    file,
+    thumbnail,
+    body: type === 'photo' ? { kind: 'image', aspect } : { kind: 'video', aspect, durationSec },
+  };
 }
 
 const slice = createSlice({

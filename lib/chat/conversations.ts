@@ -43,9 +43,11 @@ export const ensureDirectChat =
   };
 
 export const createGroup =
-  (conversationId: string, name: string, userIds: string[]): AppThunk<Promise<void>> =>
-  async (dispatch, _getState, { call }) =>
+  (conversationId: string, name: string, userIds: string[]): AppThunk<Promise<string>> =>
+  async (dispatch, _getState, { call }) => {
     dispatch(storeConversation(await call('createGroup', { conversationId, name, userIds })));
+    return conversationId;
+  };
 
 export const renameGroup =
   (conversationId: string, name: string): AppThunk<Promise<null>> =>

@@ -61,7 +61,8 @@ export const watchOwnReceipts =
         listening.delete(id);
         stop();
       }
-      for (const id of Object.keys(selectChatsState(getState()).byId)) if (!listening.has(id) && isWanted(id)) listen(id);
+      for (const id of Object.keys(selectChatsState(getState()).byId))
+        if (!listening.has(id) && isWanted(id)) listen(id);
     });
     return () => {
       unsubscribe();

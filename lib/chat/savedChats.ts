@@ -36,7 +36,9 @@ export const restoreChats =
       }),
     );
     if (!isWanted()) return;
-    const marks = Object.fromEntries(saved.map(({ conversation, muted }) => [chatMutePath(uid, conversation.id), muted]));
+    const marks = Object.fromEntries(
+      saved.map(({ conversation, muted }) => [chatMutePath(uid, conversation.id), muted]),
+    );
     dispatch(restoreBundle({ users: saved.flatMap(({ users }) => users), marks }));
     dispatch(chatsRestored(chats));
   };

@@ -47,7 +47,14 @@ const selectUnsent = createSelector(
   (messages, queued, uploads, senderId, conversationId): Line[] => {
     // A slow device clock must not date it before the message above it.
     const draft = (id: string, body: MessageBody, at: number): Message => {
-      return { ...body, id, conversationId, senderId, status: 'sent', createdAt: Math.max(at, messages[0]?.createdAt ?? 0) };
+      return {
+        ...body,
+        id,
+        conversationId,
+        senderId,
+        status: 'sent',
+        createdAt: Math.max(at, messages[0]?.createdAt ?? 0),
+      };
     };
     const sending = queued.map((entry) => ({
       message: draft(entry.id, entry.payload.body, entry.queuedAt),

@@ -46,7 +46,9 @@ export function useConversation(chatId: string): { conversation: Conversation | 
 
   // Opened from a link, this is the first screen, and it needs the saved chats and listeners that wait for launch.
   useEffect(markLaunched, []);
-  useWatch(useMemo(() => (restored && isChatId(chatId) ? watchConversation(chatId, setIsMember) : null), [chatId, restored]));
+  useWatch(
+    useMemo(() => (restored && isChatId(chatId) ? watchConversation(chatId, setIsMember) : null), [chatId, restored]),
+  );
   useWatch(useMemo(() => (peerId ? watchPerson(peerId) : null), [peerId]));
   return { conversation, gone: !conversation && (wasHeld || !isMember) };
 }

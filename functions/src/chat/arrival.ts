@@ -25,7 +25,9 @@ function moveChatUp({ db }: ServerContext, { conversationId, createdAt }: Messag
 }
 
 async function notifyRecipients(ctx: ServerContext, conversation: Conversation, message: Message): Promise<void> {
-  const mutes = await readQuery<ChatMute>(ctx.db.collection('chatMutes').where('conversationId', '==', conversation.id));
+  const mutes = await readQuery<ChatMute>(
+    ctx.db.collection('chatMutes').where('conversationId', '==', conversation.id),
+  );
   const userIds = recipientsOf(conversation, message).filter((id) => !mutes.some(({ userId }) => userId === id));
   const notice: Notice = {
     id: `message_${conversation.id}`,

@@ -1,11 +1,6 @@
 import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
 
-import {
-  addToGroupSchema,
-  createGroupSchema,
-  removeFromGroupSchema,
-  renameGroupSchema,
-} from '@/domain/chat/calls';
+import { addToGroupSchema, createGroupSchema, removeFromGroupSchema, renameGroupSchema } from '@/domain/chat/calls';
 import {
   chatMutePath,
   type Conversation,

@@ -38,7 +38,12 @@ function contentOf({ id, conversationId, senderId, kind, status, createdAt, ...c
 }
 
 /** Gives a message a new status and content, and tells every member's saved copy through the conversation. */
-function revise(db: Firestore, tx: Transaction, message: Message, fields: MessageContent & Pick<Message, 'status'>): void {
+function revise(
+  db: Firestore,
+  tx: Transaction,
+  message: Message,
+  fields: MessageContent & Pick<Message, 'status'>,
+): void {
   const cleared = Object.fromEntries(Object.keys(contentOf(message)).map((field) => [field, FieldValue.delete()]));
   tx.update(db.doc(messagePath(refOf(message))), { ...cleared, ...fields });
   tx.update(db.doc(conversationPath(message.conversationId)), {

@@ -18,10 +18,10 @@ import { useAppSelector } from '@/lib/store/hooks';
 
 import { askToDiscard } from './askToDiscard';
 import { LinkCardField, ReportFields, TopicsField } from './ComposeOptions';
+import { MentionSuggestions } from './MentionSuggestions';
 import { ReplyContext } from './ReplyContext';
 
 interface ComposeFormProps {
-  title: string;
   start: ChirpDraft;
   /** Null when the draft is discarded. */
   onChange(draft: ChirpDraft | null): void;
@@ -30,14 +30,17 @@ interface ComposeFormProps {
   children: ReactNode;
 }
 
-export function ComposeForm({ title, start, onChange, onPost, children }: ComposeFormProps): ReactElement {
+export const composeTitle = (parentId?: string | null): string => (parentId ? 'Reply' : 'New Chirp');
+
+export function ComposeForm({ start, onChange, onPost, children }: ComposeFormProps): ReactElement {
   const viewerId = useAppSelector(selectViewerId);
-  const { control, formState, handleSubmit, subscribe } = useForm({ defaultValues: start, mode: 'onChange' });
+  const { control, formState, handleSubmit, setFocus, subscribe } = useForm({ defaultValues: start, mode: 'onChange' });
   const { field } = useController({
     control,
     name: 'text',
     rules: { validate: (text) => chirpTextProblem(text) ?? true },
   });
+  const parent = useController({ control, name: 'replyToId' }).field;
   const count = countGraphemes(field.value);
   const problem = chirpTextProblem(field.value);
 
@@ -64,7 +67,7 @@ export function ComposeForm({ title, start, onChange, onPost, children }: Compos
 
   return (
     <>
-      <PageHeader title={title}>
+      <PageHeader title={composeTitle(parent.value)}>
         <Button
           small
           title="Post"
@@ -76,7 +79,7 @@ export function ComposeForm({ title, start, onChange, onPost, children }: Compos
       </PageHeader>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-5 px-4 pb-6 pt-2">
         <View>
-          {start.replyToId ? <ReplyContext parentId={start.replyToId} /> : null}
+          {parent.value ? <ReplyContext parentId={parent.value} onDetach={() => parent.onChange(null)} /> : null}
           <View className="flex-row gap-3">
             <UserAvatar userId={viewerId} size={40} />
             <TextBox
@@ -84,13 +87,20 @@ export function ComposeForm({ title, start, onChange, onPost, children }: Compos
               autoFocus
               multiline
               label="Chirp text"
-              placeholder={start.replyToId ? 'Write your reply' : 'What’s happening?'}
+              placeholder={parent.value ? 'Write your reply' : 'What’s happening?'}
               className="min-h-32 flex-1 px-0 py-[9px] web:outline-none web:[field-sizing:content]"
               value={field.value}
               onChangeText={field.onChange}
               onBlur={field.onBlur}
             />
           </View>
+          <MentionSuggestions
+            text={field.value}
+            onChange={(text) => {
+              field.onChange(text);
+              setFocus('text');
+            }}
+          />
           <LinkCardField control={control} />
         </View>
         <ReportFields control={control} />

@@ -17,7 +17,7 @@ import { useAppDispatch, useAppSelector } from '@/lib/store/hooks';
 import { toast } from '@/lib/store/toastsSlice';
 import { useLoad } from '@/lib/store/usePages';
 
-import { ComposeForm } from './ComposeForm';
+import { ComposeForm, composeTitle } from './ComposeForm';
 import { OtherDrafts } from './OtherDrafts';
 
 export type ComposeParams = NonNullable<Parameters<typeof routes.compose>[0]>;
@@ -34,7 +34,7 @@ export function ComposeScreen({ replyTo, news, report, unsent }: ComposeParams):
   const path = routes.compose({ replyTo, news, unsent });
   const fresh = article.value !== undefined && { ...EMPTY_DRAFT, replyToId: replyTo || null, newsRef: article.value };
   const start = drafts && (drafts[path] ?? refused?.payload ?? fresh);
-  const title = (start ? start.replyToId : replyTo) ? 'Reply' : 'New Chirp';
+  const title = composeTitle(start ? start.replyToId : replyTo);
 
   function post(draft: ChirpDraft): void {
     dispatch(postChirp(draft, refused?.id));
@@ -48,7 +48,6 @@ export function ComposeScreen({ replyTo, news, report, unsent }: ComposeParams):
       {start ? (
         <ComposeForm
           key={path}
-          title={title}
           start={report ? { ...start, isReport: true } : start}
           onChange={(draft) => saveDraft(path, draft)}
           onPost={post}

@@ -2,6 +2,7 @@ import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { UserAvatar } from '@/components/people/UserAvatar';
+import { Button } from '@/components/ui/Button';
 import { Txt } from '@/components/ui/Txt';
 import { loadChirp } from '@/lib/chirps/loading';
 import { selectIsListedChirp, selectShownChirp } from '@/lib/chirps/selectors';
@@ -11,16 +12,24 @@ import { useLoad } from '@/lib/store/usePages';
 import { ChirpByline } from './ChirpByline';
 import { ChirpPlaceholder } from './ChirpPlaceholder';
 
-/** The Chirp being answered, above the text box in Compose. */
-export function ReplyContext({ parentId }: { parentId: string }): ReactElement {
+/** The Chirp being answered, above the text box in Compose. If it is gone, the reply can be posted on its own. */
+export function ReplyContext({ parentId, onDetach }: { parentId: string; onDetach(): void }): ReactElement {
   const { value: exists } = useLoad(useMemo(() => loadChirp(parentId), [parentId]));
   const parent = useAppSelector((state) => selectShownChirp(state, parentId));
   const shown = useAppSelector((state) => selectIsListedChirp(state, parentId));
 
+  if (!parent && exists === undefined) {
+    return (
+      <Txt color="soft" className="mb-3">
+        Replying to a Chirp
+      </Txt>
+    );
+  }
   if (!parent || !shown) {
     return (
-      <View className="mb-3">
-        {parent || exists === false ? <ChirpPlaceholder chirp={parent} /> : <Txt color="soft">Replying to a Chirp</Txt>}
+      <View className="mb-2">
+        <ChirpPlaceholder chirp={parent} />
+        <Button small look="text" title="Make this a new Chirp instead" className="self-end" onPress={onDetach} />
       </View>
     );
   }

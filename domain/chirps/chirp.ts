@@ -27,3 +27,6 @@ export interface Chirp {
   writtenAt: number;
   createdAt: number;
 }
+
+/** A row of a profile can cost five reads: a repost, its original, that one's author, and the viewer's two marks. */
+export const AUTHOR_PAGE_SIZE = 9;

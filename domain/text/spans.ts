@@ -83,3 +83,8 @@ function valuesOf(text: string, kind: TextSpan['kind']): string[] {
 /** Lowercased and without the sign, each once. */
 export const hashtagsIn = (text: string): string[] => valuesOf(text, 'hashtag');
 export const mentionsIn = (text: string): string[] => valuesOf(text, 'mention');
+
+/** The start of a handle that a text ends in, without its @, while someone may still be typing it. */
+export function unfinishedMention(text: string): string | null {
+  return /(?:^|[\s(])@(\w+)$/.exec(text)?.[1] ?? null;
+}

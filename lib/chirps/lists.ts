@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
 
-import type { Chirp } from '@/domain/chirps/chirp';
+import { AUTHOR_PAGE_SIZE, type Chirp } from '@/domain/chirps/chirp';
 import { distinct } from '@/domain/collections';
 import { PAGE_SIZE } from '@/domain/limits';
 import type { Topic } from '@/domain/topics';
@@ -33,9 +33,6 @@ export const byTopic = (topic: Topic): ChirpSource => ({
   where: [['topics', 'array-contains', topic]],
   holds: ({ topics }) => topics.includes(topic),
 });
-
-/** A row of a profile can cost five reads: a repost, its original, that one's author, and the viewer's two marks. */
-const AUTHOR_PAGE_SIZE = 9;
 
 export const byAuthor = (userId: string, replies: boolean): ChirpSource => ({
   where: [

@@ -7,6 +7,7 @@ import { selectViewerId } from '@/lib/account/sessionSlice';
 import type { Documents } from '@/lib/firebase/documents';
 import { ensureUsers } from '@/lib/people/users';
 import { bundleReceived } from '@/lib/store/actions';
+import { selectChirp } from '@/lib/store/entities';
 import type { AppThunk } from '@/lib/store/store';
 
 const MARK_KINDS = [
@@ -39,15 +40,18 @@ export async function fetchChirp(documents: Documents, id: string): Promise<Chir
   }
 }
 
-/** Stores Chirps that the app has read by itself, together with reposts' originals, authors and the viewer's marks. */
+/** Stores Chirps that the app has read by itself, with their originals, parents and authors, and the viewer's marks. */
 export const storeChirps =
   (listed: Chirp[], needsMarks: (chirpId: string) => boolean = () => true): AppThunk<Promise<void>> =>
   async (dispatch, getState, { documents }) => {
     const viewerId = selectViewerId(getState());
     const askedAt = Date.now();
-    const originalIds = distinct(listed.map(({ repostOfId }) => repostOfId));
-    const chirps = distinct([...listed, ...(await Promise.all(originalIds.map((id) => fetchChirp(documents, id))))]);
-    const markableIds = distinct(chirps.map(({ id, repostOfId }) => repostOfId ?? id)).filter(needsMarks);
+    const lackingParentIds = distinct(listed.map(({ replyToId }) => replyToId)).filter(
+      (id) => !selectChirp(getState(), id) && !listed.some((chirp) => chirp.id === id),
+    );
+    const relatedIds = distinct([...listed.map(({ repostOfId }) => repostOfId), ...lackingParentIds]);
+    const chirps = distinct([...listed, ...(await Promise.all(relatedIds.map((id) => fetchChirp(documents, id))))]);
+    const markableIds = distinct(listed.map(({ id, repostOfId }) => repostOfId ?? id)).filter(needsMarks);
     const [marks] = await Promise.all([
       fetchMarks(documents, viewerId, markableIds),
       dispatch(ensureUsers(chirps.map(({ authorId }) => authorId))),

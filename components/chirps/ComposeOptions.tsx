@@ -42,7 +42,7 @@ export function ReportFields({ control }: FieldProps): ReactElement {
         icon="bullhorn-outline"
         color="alert"
         title="Community report"
-        detail="Tell people nearby what you can see."
+        detail="Shown to people nearby."
         value={isReport.value}
         onChange={isReport.onChange}
       />

@@ -20,10 +20,12 @@ const seedChirps: SeedStep = async ({ ctx, large }) => {
 
   async function add(sample: SampleChirp, replyToId: string | null): Promise<void> {
     const { by: authorId, minutesAgo, about, likes = 0, repostedBy = [], replies = [], ...written } = sample;
+    // With --live-news there is no such headline, and the Chirp goes without its link card.
     const newsItemId = about && articles.find(({ title }) => title.includes(about))?.id;
     const id = await addChirp(at(minutesAgo), { ...written, authorId, replyToId, newsItemId });
 
-    const random = seededRandom(minutesAgo);
+    // A generator for each Chirp, since they are added in no fixed order.
+    const random = seededRandom(minutesAgo * MINUTE_MS);
     const since = (): ServerContext => at(minutesAgo * (0.6 + 0.4 * random.next()));
     const admirers = random.shuffle(SAMPLE_PEOPLE.filter((person) => person.id !== authorId)).slice(0, likes);
     await Promise.all([

@@ -1,8 +1,8 @@
-import { DarkTheme, Stack, ThemeProvider, usePathname } from 'expo-router';
+import { DarkTheme, ThemeProvider, usePathname } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect } from 'react';
 
-import { STACK_OPTIONS } from '@/components/shell/stackOptions';
+import { AppStack } from '@/components/shell/AppStack';
 import { ToastHost } from '@/components/shell/ToastHost';
 import { SheetHost } from '@/components/ui/SheetHost';
 import { closeSheet } from '@/components/ui/sheets';
@@ -20,7 +20,7 @@ export default function RootLayout(): ReactElement {
   return (
     <ThemeProvider value={THEME}>
       <StatusBar style="light" />
-      <Stack screenOptions={STACK_OPTIONS} />
+      <AppStack />
       <SheetHost overlay={<ToastHost />} />
     </ThemeProvider>
   );

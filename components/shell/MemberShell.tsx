@@ -1,4 +1,3 @@
-import { Stack } from 'expo-router';
 import { type ReactElement, useEffect } from 'react';
 import { View } from 'react-native';
 
@@ -8,9 +7,9 @@ import { selectAccount, selectViewerId } from '@/lib/account/sessionSlice';
 import { useAppDispatch, useAppSelector } from '@/lib/store/hooks';
 import { useShellWidth } from '@/lib/theme/useShellWidth';
 
+import { AppStack } from './AppStack';
 import { lazyScreen } from './lazyScreen';
 import { SideNav } from './SideNav';
-import { STACK_OPTIONS } from './stackOptions';
 
 const SuspendedScreen = lazyScreen(async () => (await import('@/components/account/SuspendedScreen')).SuspendedScreen);
 
@@ -30,7 +29,7 @@ export function MemberShell(): ReactElement {
     <View className="flex-1 flex-row bg-page">
       {width !== 'phone' && <SideNav labelled={width === 'sidebar'} />}
       <View className="flex-1">
-        <Stack screenOptions={STACK_OPTIONS} />
+        <AppStack />
       </View>
     </View>
   );

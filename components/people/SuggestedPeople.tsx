@@ -7,7 +7,6 @@ import { Bone, Skeleton } from '@/components/ui/Skeleton';
 import { Tap } from '@/components/ui/Tap';
 import { Txt } from '@/components/ui/Txt';
 import { routes } from '@/domain/routes';
-import { topicLabel } from '@/domain/topics';
 import { selectViewer } from '@/lib/account/sessionSlice';
 import { loadSuggestions, useUnblocked } from '@/lib/people/lists';
 import { useUser } from '@/lib/people/users';
@@ -22,7 +21,7 @@ function Suggestion({ userId }: { userId: string }): ReactElement | null {
   const user = useUser(userId);
   const viewer = useAppSelector(selectViewer);
   if (!user) return null;
-  const shared = user.interests.filter((topic) => viewer?.interests.includes(topic));
+  const shared = user.interests.find((topic) => viewer?.interests.includes(topic));
   return (
     <Card testID="suggested-person" className="w-40">
       <Tap href={routes.profile(user.handle)} className="items-center px-2 pb-1 pt-4">
@@ -31,7 +30,7 @@ function Suggestion({ userId }: { userId: string }): ReactElement | null {
           <UserName userId={userId} variant="row" />
         </View>
         <Txt variant="meta" color="soft" numberOfLines={1} className="mt-0.5">
-          {shared.slice(0, 2).map(topicLabel).join(' · ')}
+          {shared ? `Also into ${shared}` : `@${user.handle}`}
         </Txt>
       </Tap>
       <FollowButton userId={userId} className="mx-3 mb-2" />
@@ -48,7 +47,7 @@ export function SuggestedPeople(): ReactElement | null {
     <View className="gap-3 py-3">
       <SectionHeading title="Suggested accounts" className="px-4" />
       {value ? (
-        <ScrollView horizontal contentContainerClassName="gap-2.5 px-4 pb-1">
+        <ScrollView horizontal keyboardShouldPersistTaps="handled" contentContainerClassName="gap-2.5 px-4 pb-1">
           {ids.map((id) => (
             <Suggestion key={id} userId={id} />
           ))}

@@ -35,10 +35,10 @@ export const CHIRP_INDEX: SearchIndex<Chirp, Entry & { usage: Usage }> = {
 export const NEWS_INDEX: SearchIndex<NewsItem, Entry & Pick<NewsItem, 'clusterId'>> = {
   collection: 'searchNews',
   sourceCollection: 'newsItems',
-  entryOf: ({ id, clusterId, title, summary, publishedAt }) => ({
-    ...entryFor(id, largestFirst(publishedAt), textTerms(`${title}\n${summary}`)),
-    clusterId,
-  }),
+  entryOf({ id, clusterId, title, summary, place, topics, publishedAt }) {
+    const terms = textTerms([title, summary, place?.city, topics].flat().join('\n'));
+    return { ...entryFor(id, largestFirst(publishedAt), terms), clusterId };
+  },
 };
 
 /** Largest audience first, by its number of digits, so that an entry moves at 10, 100, 1,000… and at no other follow. */

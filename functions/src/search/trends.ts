@@ -46,7 +46,7 @@ function* usesIn(hours: readonly HourCounts[], kind: Kind): Generator<TagUse> {
   }
 }
 
-/** Reads counts and no Chirps, so a run costs the same however many were posted. */
+/** Reads counts and no Chirps, so the documents that a run reads are bounded however many were posted. */
 export const updateTrends: Job = {
   everyMinutes: TRENDS_EVERY_MINUTES,
   async run({ db, clock }) {

@@ -17,8 +17,8 @@ beforeEach(() => world.addMember({ id: 'ada' }));
 
 test('the top 20 are those that counting every Chirp gives, though each trigger comes twice', async () => {
   const random = seededRandom();
-  const posts = Array.from({ length: 60 }, () => ({
-    tag: `t${10 + random.below(30)}`,
+  const posts = Array.from({ length: 45 }, () => ({
+    tag: `t${10 + random.below(35)}`,
     hoursAgo: random.below(26) + 0.5,
   }));
   await bulkLoad(

@@ -6,7 +6,7 @@ import { listAuditLog } from './audit';
 import { getCase, listCases } from './cases';
 import { decideCase, followUpDecision } from './decisions';
 import { fileReport } from './fileReport';
-import { hiddenProfilePath, isHiddenPhoto, moderatedProfile } from './moderatedProfile';
+import { hiddenProfilePath, moderatedProfile } from './moderatedProfile';
 import { expireCases } from './retention';
 
 export const moderation: Feature = {
@@ -14,7 +14,6 @@ export const moderation: Feature = {
   triggers: { fileReport, followUpDecision },
   jobs: { expireCases },
   moderated: { user: moderatedProfile },
-  usesMedia: { avatar: isHiddenPhoto },
   // Cases about the person run their time, so that deleting an account destroys no evidence.
   async erase({ db }, uid) {
     await db.doc(`staff/${uid}`).delete();

@@ -51,8 +51,3 @@ export const moderatedProfile: Moderated = {
       tx.delete(ctx.db.doc(hiddenProfilePath(uid)));
     }),
 };
-
-/** A hidden profile's photo must outlast the media sweep, to come back with the rest. */
-export async function isHiddenPhoto({ db }: ServerContext, key: string): Promise<boolean> {
-  return !(await db.collection('hiddenProfiles').where('photoKey', '==', key).limit(1).get()).empty;
-}

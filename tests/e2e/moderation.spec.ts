@@ -1,0 +1,117 @@
+import type { Page } from '@playwright/test';
+
+import { CONSOLE_URL } from '@/dev/addresses';
+import { DESKTOP } from '@/dev/harness/browser';
+import { addChirp } from '@/dev/harness/chirps';
+import { addFollow } from '@/dev/harness/members';
+import { SAMPLE_MODERATOR } from '@/dev/seed/community';
+import { routes } from '@/domain/routes';
+import { changeStaffRole } from '@/functions/src/moderation/role';
+
+import { expect, expectAccessible, test } from './fixtures';
+
+// `page` is the console; people's devices come from `open`.
+test.use({ viewport: DESKTOP });
+
+const press = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
+
+async function signInToConsole(page: Page, login: string, place = '') {
+  await page.goto(`${CONSOLE_URL}/${place}`);
+  await press(page, 'Sign in');
+  await page.getByLabel('Login name').fill(login);
+  await page.keyboard.press('Enter');
+}
+
+test('a reported Chirp is hidden on every device, and restored @people @a11y', async ({
+  page,
+  member,
+  open,
+  server,
+}) => {
+  const [author, reader] = await Promise.all([member(), member()]);
+  const text = `<b>Dam gates opening</b> says ${author.handle}`;
+  const chirpId = await addChirp(server, { authorId: author.id, text });
+  const readers = await open(reader, routes.chirp(chirpId));
+  const authors = await open(author, routes.notifications);
+
+  await press(readers, 'More options');
+  await press(readers, 'Report Chirp');
+  await expect(readers.getByRole('button', { name: 'Send report' })).toBeDisabled();
+  await readers.getByRole('radio', { name: 'False information' }).click();
+  await readers.getByLabel('Details').fill('There is no dam.');
+  await expectAccessible(readers);
+  await press(readers, 'Send report');
+  await expect(readers.getByText('Report sent')).toBeVisible();
+
+  await signInToConsole(page, SAMPLE_MODERATOR.id);
+  await page.getByRole('link', { name: text }).click();
+  await expect(page.getByText('There is no dam.')).toBeVisible();
+  await expectAccessible(page);
+  await press(page, 'Hide');
+  await expect(readers.getByText(text)).toHaveCount(0);
+  await expect(authors.getByTestId('notification')).toHaveText(/Moderators hid your Chirp.*false information/);
+
+  await press(page, 'Restore');
+  await expect(readers.getByText(text)).toBeVisible();
+  await expect(authors.getByText('Moderators restored your Chirp')).toBeVisible();
+  await page.getByRole('link', { name: 'Audit log' }).click();
+  await expect(page.getByRole('heading', { name: 'Audit log' })).toBeVisible();
+  await expect(page.getByText(`hid a Chirp by @${author.handle}`)).toBeVisible();
+  await expectAccessible(page);
+});
+
+test('staff give a badge and suspend, only while they have the role @people @a11y', async ({
+  page,
+  member,
+  open,
+  server,
+}) => {
+  const [helper, person] = await Promise.all([member(), member()]);
+  await signInToConsole(page, helper.id, '#/accounts/');
+  await expect(page.getByRole('alert')).toHaveText('Only staff can do this.');
+  await expectAccessible(page);
+  await changeStaffRole(server, 'grant', helper.handle);
+  await press(page, 'Try again');
+
+  const device = await open(person, routes.ownProfile);
+  await page.getByLabel('Handle').fill(`@${person.handle.toUpperCase()}`);
+  await press(page, 'Find');
+  await press(page, 'Journalist');
+  await expect(device.getByRole('img', { name: 'Journalist' })).toBeVisible();
+  await press(page, 'Suspend account');
+  await expect(device.getByRole('heading', { name: /suspended/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Lift suspension' })).toBeEnabled();
+  await expectAccessible(page);
+  await press(page, 'Lift suspension');
+  await expect(device.getByRole('heading', { name: /suspended/ })).toHaveCount(0);
+
+  await changeStaffRole(server, 'revoke', helper.handle);
+  await page.getByRole('link', { name: 'Open reports' }).click();
+  await expect(page.getByRole('alert')).toHaveText('Only staff can do this.');
+});
+
+test('deleting an account signs out every device, and leaves a placeholder @people', async ({
+  member,
+  open,
+  server,
+}) => {
+  const [leaver, friend] = await Promise.all([member({ displayName: 'Lee Vingsoon' }), member()]);
+  await addFollow(server, leaver.id, friend.id);
+  const chirpId = await addChirp(server, { authorId: leaver.id, text: 'My last word on kingfishers' });
+  await addChirp(server, { authorId: friend.id, replyToId: chirpId, text: 'Stay a while' });
+  const followers = async () => (await server.db.doc(`users/${friend.id}`).get()).get('followerCount');
+  await expect.poll(followers).toBe(1);
+
+  const [phone, tablet] = await Promise.all([open(leaver, routes.deleteAccount), open(leaver, routes.notifications)]);
+  await expect(tablet.getByText('Stay a while')).toBeVisible();
+  await phone.getByLabel('Type your handle').fill(leaver.handle);
+  await press(phone, 'Delete my account');
+  for (const device of [phone, tablet]) await expect(device).toHaveURL(/sign-in/);
+  await expect.poll(followers).toBe(0);
+  await expect(server.auth.getUser(leaver.id)).rejects.toThrow('no user record');
+
+  const friends = await open(friend, routes.chirp(chirpId));
+  await expect(friends.getByText('Stay a while')).toBeVisible();
+  await expect(friends.getByText(/deleted user/i).first()).toBeVisible();
+  await expect(friends.getByText(/kingfishers|Vingsoon/)).toHaveCount(0);
+});

@@ -2,6 +2,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { SuggestedPeople } from '@/components/people/SuggestedPeople';
+import { StoryRings } from '@/components/stories/StoryRings';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Page } from '@/components/ui/Page';
@@ -47,12 +48,13 @@ export function FeedScreen(): ReactElement {
   const top = useMemo(
     () => (
       <View className="border-b border-line">
+        <StoryRings />
         <SegmentedControl<FeedSection>
           label="Feed"
           options={SECTIONS}
           value={section}
           onChange={setSection}
-          className="mx-4 mb-2.5"
+          className="mx-4 mb-2.5 mt-2"
         />
         {suggesting && <SuggestedPeople />}
       </View>

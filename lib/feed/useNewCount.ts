@@ -6,7 +6,7 @@ import { SECOND_MS } from '@/domain/time';
 import { selectIsForeground, selectIsOnline } from '@/lib/store/deviceSlice';
 import { useAppDispatch, useAppSelector } from '@/lib/store/hooks';
 
-import { checkFeed } from './checkFeed';
+import { countNewItems } from './checkFeed';
 import type { FeedPages, LoadedPage } from './useFeedPages';
 
 /** The feed asks rather than listens: a listener would cost every reader a read for every Chirp that anyone posts. */
@@ -22,7 +22,7 @@ export function useNewCount(section: FeedSection, pages: FeedPages): number {
 
   const check = useEffectEvent(async () => {
     if (!first) return;
-    const count = await dispatch(checkFeed(section, first.loadedAt));
+    const count = await dispatch(countNewItems(section, first.loadedAt));
     if (count !== null) setFound({ since: first, count });
   });
   const onTick = useEffectEvent(() => (!first && pages.error ? pages.retry() : void check()));

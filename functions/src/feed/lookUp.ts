@@ -1,4 +1,4 @@
-import { FieldPath, type Firestore } from 'firebase-admin/firestore';
+import { FieldPath, type Firestore, type Query } from 'firebase-admin/firestore';
 
 import type { Chirp } from '@/domain/chirps/chirp';
 import { chunk, distinct, MAX_IN_VALUES } from '@/domain/collections';
@@ -28,13 +28,8 @@ export function lookUpUsers(db: Firestore, pool: Pool, ids: readonly (string | u
   return heldOrRead(db, 'users', ids, (id) => pool.users.get(id));
 }
 
-/** Those of the Chirps that are deleted or hidden, by id. That is two reads for a page, where its Chirps would be 20. */
-export async function readWithdrawn(db: Firestore, ids: readonly string[]): Promise<Map<string, Chirp>> {
-  const queries = chunk(distinct(ids), MAX_IN_VALUES).flatMap((group) =>
-    ['removed', 'hidden'].map((status) =>
-      db.collection('chirps').where(FieldPath.documentId(), 'in', group).where('status', '==', status),
-    ),
-  );
-  const found = await Promise.all(queries.map((query) => readQuery<Chirp>(query)));
-  return new Map(found.flat().map((chirp) => [chirp.id, chirp]));
+/** The query's documents that are among `ids`. It pays for those that it finds, where reading by id pays for all. */
+export async function readAmong<Doc>(query: Query, ids: readonly string[]): Promise<Doc[]> {
+  const queries = chunk(distinct(ids), MAX_IN_VALUES).map((group) => query.where(FieldPath.documentId(), 'in', group));
+  return (await Promise.all(queries.map((each) => readQuery<Doc>(each)))).flat();
 }

@@ -1,17 +1,42 @@
+import type { Chirp } from '@/domain/chirps/chirp';
+import { chirpMarks } from '@/domain/chirps/marks';
 import { distinct } from '@/domain/collections';
 import { newestBreaking } from '@/domain/feed/banner';
 import type { FeedPage } from '@/domain/feed/calls';
-import { readChirpMarks } from '@/functions/src/chirps/bundle';
+import { type Like, likePath, markId } from '@/domain/marks';
+import { readDocs } from '@/functions/src/core/documents';
 
-import { lookUpUsers, readWithdrawn } from './lookUp';
+import { lookUpUsers, readAmong } from './lookUp';
 import { isNews } from './pool';
 import type { Reading, Selection } from './reading';
+import { readJustWithdrawn } from './withdrawn';
+
+/** The viewer's likes and reposts. The pool rules most reposts out; the rest are read, as one may just have been undone. */
+async function readMarks({ db, pool, viewerId }: Reading, chirps: readonly Chirp[]): Promise<Record<string, boolean>> {
+  const markOn = ({ id }: Chirp): string => markId(viewerId, id);
+  const mayBeReposted = (chirp: Chirp): boolean =>
+    pool.posts.has(markOn(chirp)) || (chirp.createdAt < pool.completeFrom && chirp.repostCount > 0);
+  const [likes, reposts] = await Promise.all([
+    readAmong<Like>(db.collection('likes'), chirps.map(markOn)),
+    readDocs<Chirp>(db, 'chirps', chirps.filter(mayBeReposted).map(markOn)),
+  ]);
+  const existing = [
+    ...likes.map(({ targetId }) => likePath(viewerId, targetId)),
+    ...reposts.map(({ id }) => `chirps/${id}`),
+  ];
+  return chirpMarks(
+    viewerId,
+    chirps.map(({ id }) => id),
+    existing,
+  );
+}
 
 /** The rows, with all that it takes to draw them. */
 export async function pageContents(
-  { db, pool, viewerId, lens }: Reading,
+  reading: Reading,
   picks: Selection['picks'],
 ): Promise<Pick<FeedPage, 'rows' | 'bundle'>> {
+  const { db, pool, lens } = reading;
   const rows = picks.map(({ row }) => row);
   // The banner's story comes too, so that it is drawn with the rows and doesn't push them down a moment later.
   const breaking = newestBreaking(
@@ -24,13 +49,8 @@ export async function pageContents(
   const peopleIds = [...chirps.map(({ authorId }) => authorId), ...rows.map(({ repostedById }) => repostedById)];
 
   const [withdrawn, marks, users] = await Promise.all([
-    // Catching up can miss a write that took very long to commit, and withdrawn text must never be served.
-    readWithdrawn(db, visibleIds),
-    readChirpMarks(
-      db,
-      viewerId,
-      chirps.map(({ id }) => id),
-    ),
+    readJustWithdrawn(db, visibleIds),
+    readMarks(reading, chirps),
     lookUpUsers(db, pool, peopleIds),
   ]);
   return {

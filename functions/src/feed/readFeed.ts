@@ -4,9 +4,9 @@ import type { Callable } from '@/functions/src/core/feature';
 
 import { newInFollowing, selectFollowing } from './following';
 import { forYouStart, newForYou, selectForYou } from './forYou';
-import { readWithdrawn } from './lookUp';
 import { pageContents } from './pageContents';
 import { startReading } from './reading';
+import { readPlaceholders } from './withdrawn';
 
 const FIND_NEW = { forYou: newForYou, following: newInFollowing };
 
@@ -20,11 +20,8 @@ export const readFeed: Callable<'readFeed'> = {
     const loadedAt = reading.now;
     if (request.check) {
       const arrivals = FIND_NEW[request.section](reading, request.newSince ?? loadedAt, PAGE_SIZE + 1);
-      const withdrawn = await readWithdrawn(
-        ctx.db,
-        request.check.chirpIds.filter((id) => !reading.pool.posts.has(id)),
-      );
-      return { rows: [], bundle: { chirps: [...withdrawn.values()] }, next: null, loadedAt, newCount: arrivals.length };
+      const chirps = await readPlaceholders(ctx.db, reading.pool, request.check.chirpIds);
+      return { rows: [], bundle: { chirps }, next: null, loadedAt, newCount: arrivals.length };
     }
     const { picks, next } =
       request.section === 'forYou'

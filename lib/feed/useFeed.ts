@@ -7,7 +7,7 @@ import { useAppDispatch, useAppSelector } from '@/lib/store/hooks';
 
 import { selectListedRows } from './rows';
 import { restoreSavedList } from './savedFeed';
-import { rowsLoaded, selectSavedList } from './savedRowsSlice';
+import { rowsLoaded, rowsReplaced, selectSavedList } from './savedRowsSlice';
 import { type FeedPages, useFeedPages } from './useFeedPages';
 import { useNewCount } from './useNewCount';
 
@@ -57,9 +57,11 @@ export function useFeed(section: FeedSection): Feed {
   const rows = useAppSelector((state) => selectListedRows(state, all), shallowEqual);
 
   useEffect(() => void dispatch(restoreSavedList(section)), [dispatch, section]);
+  // Once the whole list has come, a saved row that it lacks is out of date, such as one by someone since unfollowed.
+  const keep = first && !pages.hasMore ? rowsReplaced : rowsLoaded;
   useEffect(
-    () => void dispatch(rowsLoaded({ list: section, rows: [...own, ...loaded] })),
-    [dispatch, loaded, own, section],
+    () => void dispatch(keep({ list: section, rows: [...own, ...loaded] })),
+    [dispatch, keep, loaded, own, section],
   );
 
   const heldBack = held && first ? withoutRepeats([...held.rows, ...first.rows]).length - held.rows.length : 0;

@@ -6,3 +6,6 @@ export const LEGAL_LINKS: readonly { title: string; short: string; icon: IconNam
   { title: 'Privacy notice', short: 'Privacy', icon: 'shield-lock-outline', href: routes.privacy },
   { title: 'Community guidelines', short: 'Guidelines', icon: 'account-heart-outline', href: routes.guidelines },
 ];
+
+/** Paragraphs, by their heading. */
+export type LegalText = Record<string, readonly string[]>;

@@ -10,7 +10,11 @@ module.exports = function metroConfigFor(projectRoot) {
   config.watchFolders = [__dirname];
   config.resolver.blockList = [config.resolver.blockList, /[\\/]\.dev[\\/]/].flat();
   // Settings are inlined as a file is compiled, so a cache made with other settings must not be used.
-  config.cacheVersion = JSON.stringify(Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_')));
+  config.cacheVersion = JSON.stringify(
+    Object.entries(process.env)
+      .filter(([name]) => name.startsWith('EXPO_PUBLIC_'))
+      .sort(),
+  );
   return withNativeWind(config, {
     input: path.join(__dirname, 'global.css'),
     configPath: path.join(__dirname, 'tailwind.config.js'),

@@ -1,6 +1,5 @@
 import { once } from 'node:events';
 
-import compression from 'compression';
 import cors from 'cors';
 import express, { type Express } from 'express';
 
@@ -11,6 +10,7 @@ import { createPublishersRouter } from '@/dev/publishers/router';
 import { createSignInRouter } from '@/dev/signIn/router';
 import type { ServerContext } from '@/functions/src/core/feature';
 
+import { hostedBuild } from './hostedBuild';
 import { runJobInTurn } from './jobs';
 import { listenAddress } from './lan';
 import { onEnd } from './lifetime';
@@ -35,23 +35,6 @@ export async function serveStandIns(ctx: ServerContext): Promise<void> {
   await listen(app, PORTS.standIns);
 }
 
-/** Serves a built single-page app as a web host would: gzipped, with files named by their hash cached for good. */
 export function serveBuild(folder: string, port: number): Promise<void> {
-  const app = express()
-    .use((request, _response, next) => {
-      // Sizes are compared in gzip, and Brotli would be chosen if it were on offer.
-      request.headers['accept-encoding'] = request.acceptsEncodings('gzip') || 'identity';
-      next();
-    })
-    .use(compression())
-    .use(
-      express.static(folder, {
-        setHeaders: (response, file) =>
-          response.set('Cache-Control', /[0-9a-f]{32}/.test(file) ? 'max-age=31536000, immutable' : 'no-cache'),
-      }),
-    )
-    .use((request, response) =>
-      /\.\w+$/.test(request.path) ? response.sendStatus(404) : response.sendFile('index.html', { root: folder }),
-    );
-  return listen(app, port);
+  return listen(hostedBuild(folder), port);
 }

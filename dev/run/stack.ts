@@ -91,7 +91,7 @@ async function startDevServer(): Promise<void> {
 
 async function serveExport(): Promise<void> {
   const output = fromRoot('dev', 'dist');
-  await exportWeb('dev', output, endOfRun);
+  await exportWeb('dev', output, { signal: endOfRun });
   await serveBuild(output, PORTS.app);
 }
 

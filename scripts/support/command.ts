@@ -21,7 +21,7 @@ export function localTool(name: string): string {
   return fromRoot('node_modules', '.bin', name);
 }
 
-interface ToolOptions extends Pick<SpawnOptions, 'signal'> {
+export interface ToolOptions extends Pick<SpawnOptions, 'signal'> {
   quiet?: boolean;
   env?: Record<string, string | undefined>;
 }

@@ -2,17 +2,17 @@ import path from 'node:path';
 
 import { generateSW } from 'workbox-build';
 
-import { runTool } from './command';
+import { runTool, type ToolOptions } from './command';
 
 /** Keeps Expo's command line from contacting its makers. */
 export const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
 /** Exports the entry in `project` for web, with the service worker that lets it start offline. */
-export async function exportWeb(project: string, output: string, signal?: AbortSignal): Promise<void> {
+export async function exportWeb(project: string, output: string, { signal, env }: ToolOptions = {}): Promise<void> {
   await runTool('expo', ['export', '--platform', 'web', '--output-dir', output, project], {
     quiet: true,
     signal,
-    env: EXPO_ENV,
+    env: { ...EXPO_ENV, ...env },
   });
   await generateSW({
     globDirectory: output,

@@ -42,7 +42,7 @@ export function FeedList({ feed, top, empty }: FeedListProps): ReactElement {
   const place = useRef({ edition, offset: 0, bannerHeight: 0 });
   useScrollToTop(list);
 
-  // A browser cannot scroll a screen that another covers, as Compose does when a Chirp is posted.
+  // It waits for focus, since a phone detaches a screen that another covers, as Compose does when a Chirp is posted.
   useEffect(() => {
     if (!focused || place.current.edition === edition) return;
     place.current.edition = edition;
@@ -53,8 +53,6 @@ export function FeedList({ feed, top, empty }: FeedListProps): ReactElement {
   const keyOf = useCallback((row: FeedRow) => `${edition}:${rowKey(row)}`, [edition]);
 
   function makeUpForBanner({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    // On web a covered screen measures as nothing.
-    if (layout.width === 0) return;
     const { offset, bannerHeight } = place.current;
     place.current.bannerHeight = layout.height;
     if (offset > READING_FROM && layout.height !== bannerHeight)

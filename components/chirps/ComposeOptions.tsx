@@ -4,15 +4,13 @@ import { View } from 'react-native';
 
 import { ReportTownField } from '@/components/local/ReportTownField';
 import { Card } from '@/components/ui/Card';
-import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { SwitchRow } from '@/components/ui/MenuRow';
 import { SectionHeading } from '@/components/ui/SectionHeading';
-import { topicLabel, TOPICS } from '@/domain/topics';
 import type { ChirpDraft } from '@/lib/chirps/draft';
-import { TOPIC_LOOK } from '@/lib/theme/topicLook';
 
 import { LinkCardContent } from './LinkCardContent';
+import { TopicChips } from './TopicChips';
 
 interface FieldProps {
   control: Control<ChirpDraft>;
@@ -60,19 +58,7 @@ export function TopicsField({ control }: FieldProps): ReactElement {
   return (
     <View className="gap-1">
       <SectionHeading title="Topics" />
-      <View className="flex-row flex-wrap gap-x-2">
-        {TOPICS.map((topic) => (
-          <Chip
-            key={topic}
-            title={topicLabel(topic)}
-            icon={TOPIC_LOOK[topic].icon}
-            selected={chosen.includes(topic)}
-            onPress={() =>
-              onChange(chosen.includes(topic) ? chosen.filter((other) => other !== topic) : [...chosen, topic])
-            }
-          />
-        ))}
-      </View>
+      <TopicChips label="Topics" chosen={chosen} onChange={onChange} />
     </View>
   );
 }

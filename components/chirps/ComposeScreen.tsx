@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 
 import { LoadFailure } from '@/components/shell/LoadFailure';
 import { Notice } from '@/components/ui/Notice';
@@ -33,21 +33,23 @@ export function ComposeScreen({ replyTo, news, report, unsent }: ComposeParams):
 
   const path = routes.compose({ replyTo, news, unsent });
   const fresh = article.value !== undefined && { ...EMPTY_DRAFT, replyToId: replyTo || null, newsRef: article.value };
-  const start = drafts && (drafts[path] ?? refused?.payload ?? fresh);
+  const found = drafts && (drafts[path] ?? refused?.payload ?? fresh);
+  // Held from the first time, since emptying the text removes the draft that it may have come from.
+  const [start, setStart] = useState<ChirpDraft>();
+  if (found && !start) setStart(found);
   const title = composeTitle(start ? start.replyToId : replyTo);
 
   function post(draft: ChirpDraft): void {
     dispatch(postChirp(draft, refused?.id));
     saveDraft(path, null);
-    if (!online) dispatch(toast('You’re offline. It will be posted when you reconnect.'));
+    if (!online) dispatch(toast('Saved to post when you reconnect'));
     goBack(draft.replyToId ? routes.chirp(draft.replyToId) : routes.feed);
   }
 
   return (
     <Page title={title}>
-      {start ? (
+      {start && drafts ? (
         <ComposeForm
-          key={path}
           start={report ? { ...start, isReport: true } : start}
           onChange={(draft) => saveDraft(path, draft)}
           onPost={post}

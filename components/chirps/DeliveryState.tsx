@@ -15,14 +15,23 @@ import { useNow } from '@/lib/store/useNow';
 
 import { askToDiscard } from './askToDiscard';
 
-function Sending(): ReactElement {
+function DiscardButton({ id, look }: { id: string; look: 'quiet' | 'text' }): ReactElement {
+  const dispatch = useAppDispatch();
+  async function discard(): Promise<void> {
+    if (await askToDiscard('Chirp')) dispatch(discardChirp(id));
+  }
+  return <Button small look={look} title="Discard" onPress={discard} />;
+}
+
+function Sending({ id }: { id: string }): ReactElement {
   const online = useAppSelector(selectIsOnline);
   return (
-    <View role="status" className="min-h-11 flex-row items-center gap-1.5">
+    <View role="status" className="-mr-4 min-h-11 flex-row items-center gap-1.5">
       <Icon name="clock-outline" size={15} color="faint" />
-      <Txt variant="small" color="faint" className="shrink">
+      <Txt variant="small" color="faint" className="flex-1">
         {online ? 'Posting…' : 'Will post when you’re back online'}
       </Txt>
+      {!online && <DiscardButton id={id} look="text" />}
     </View>
   );
 }
@@ -32,10 +41,6 @@ function NotPosted({ entry: { id, payload, refusal } }: { entry: OutboxEntry<'ch
   const reason = useNow((now) => (refusal ? refusalText(refusal, now) : 'Couldn’t reach Wrenwire.'));
   const limitHasPassed = useNow((now) => (refusal?.retryAt ?? Infinity) <= now);
 
-  async function discard(): Promise<void> {
-    if (await askToDiscard('Chirp')) dispatch(discardChirp(id));
-  }
-
   return (
     <View className="gap-1 py-2">
       <Notice tone="error" message={`Not posted. ${reason}`} />
@@ -43,7 +48,7 @@ function NotPosted({ entry: { id, payload, refusal } }: { entry: OutboxEntry<'ch
         {!refusal && <Button small title="Retry" onPress={() => dispatch(retryChirp(id))} />}
         {limitHasPassed && <Button small title="Post again" onPress={() => dispatch(postChirp(payload, id))} />}
         {refusal && <Button small look="quiet" title="Edit" href={routes.compose({ unsent: id })} />}
-        <Button small look="quiet" title="Discard" onPress={discard} />
+        <DiscardButton id={id} look="quiet" />
       </View>
     </View>
   );
@@ -51,5 +56,5 @@ function NotPosted({ entry: { id, payload, refusal } }: { entry: OutboxEntry<'ch
 
 /** Takes the place of a Chirp's actions while it is in the outbox. */
 export function DeliveryState({ entry }: { entry: OutboxEntry<'chirp'> }): ReactElement {
-  return entry.state === 'sending' ? <Sending /> : <NotPosted entry={entry} />;
+  return entry.state === 'sending' ? <Sending id={entry.id} /> : <NotPosted entry={entry} />;
 }

@@ -3,7 +3,7 @@ import { distinct } from '@/domain/collections';
 
 import { findAddresses } from './links';
 
-export const MAX_HASHTAG_LENGTH = 50;
+const MAX_HASHTAG_LENGTH = 50;
 
 /** A piece of a text. `value` is a link's address, or a hashtag or handle as it is stored. */
 export interface TextSpan {

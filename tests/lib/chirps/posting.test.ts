@@ -5,7 +5,7 @@ import { Refusal } from '@/domain/refusal';
 import { EMPTY_DRAFT } from '@/lib/chirps/draft';
 import { toggleLike } from '@/lib/chirps/likes';
 import { deliveredChirpsForgotten } from '@/lib/chirps/ownChirpsSlice';
-import { deleteChirp, postChirp } from '@/lib/chirps/posting';
+import { deleteChirp, discardChirp, postChirp } from '@/lib/chirps/posting';
 import { selectChirpBundle, selectOwnNewChirpIds, selectQueuedChirp, selectShownChirp } from '@/lib/chirps/selectors';
 import { watchThread } from '@/lib/chirps/thread';
 import { selectCountWithMark } from '@/lib/marks/marks';
@@ -79,6 +79,17 @@ test('a reply that the rules deny comes to the top of the feed with a reason', a
   expect(selectOwnNewChirpIds(getState())).toEqual([]);
   await waitFor(() => expect(selectOwnNewChirpIds(getState())).toEqual([id]));
   expect(selectQueuedChirp(getState(), id)?.refusal?.message).toBe('You can’t reply to this Chirp.');
+});
+
+test('a Chirp discarded while it waits is never sent, and is taken back in case it had arrived', async () => {
+  const takeBack = jest.fn(() => null);
+  const { dispatch, runtime } = createTestApp({ calls: { deleteChirp: takeBack } });
+  dispatch(connectionChanged(false));
+  const chirpId = dispatch(postChirp(draft));
+  dispatch(discardChirp(chirpId));
+  dispatch(connectionChanged(true));
+  await waitFor(() => expect(takeBack).toHaveBeenCalledWith({ chirpId }));
+  expect(runtime.documents.createOnce).not.toHaveBeenCalled();
 });
 
 describe('deleting', () => {

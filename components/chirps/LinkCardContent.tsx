@@ -14,7 +14,7 @@ export function LinkCardContent({ newsRef: { title, domain, imageUrl } }: { news
         <Txt variant="meta" color="soft" numberOfLines={1}>
           {domain}
         </Txt>
-        <Txt variant="row" weight="strong" directionOf={title} numberOfLines={2}>
+        <Txt variant="row" weight="strong" directionOf={title} numberOfLines={3}>
           {title}
         </Txt>
       </View>

@@ -12,7 +12,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { glide } from '@/lib/device/motion';
+import { glide, prefersReducedMotion } from '@/lib/device/motion';
 import { useShellWidth } from '@/lib/theme/useShellWidth';
 
 import { classes } from './classes';
@@ -21,7 +21,8 @@ import { closeSheet, type SheetRequest, sheetState } from './sheets';
 import { RowsSkeleton } from './Skeleton';
 import { Txt } from './Txt';
 
-const ENTER_FROM = 120;
+const DOCKED_RISE = 120;
+const DIALOG_RISE = 12;
 const DISMISS_DISTANCE = 80;
 /** In points per millisecond. */
 const DISMISS_SPEED = 0.5;
@@ -40,7 +41,8 @@ function dragToDismiss(offset: Animated.Value): PanResponderInstance {
 function SheetPanel({ request: { title, tall, render } }: { request: SheetRequest }): ReactElement {
   const docked = useShellWidth() === 'phone';
   const { bottom } = useSafeAreaInsets();
-  const [offset] = useState(() => new Animated.Value(docked ? ENTER_FROM : 12));
+  const rise = docked ? DOCKED_RISE : DIALOG_RISE;
+  const [offset] = useState(() => new Animated.Value(prefersReducedMotion() ? 0 : rise));
   const [drag] = useState(() => dragToDismiss(offset));
   useEffect(() => glide(offset, 0, 220).start(), [offset]);
 

@@ -36,7 +36,8 @@ export const test = base.extend<Fixtures>({
   open: async ({ browser, devices }, use) => {
     const errors: Error[] = [];
     await use(async ({ id }, path = '/', options = {}) => {
-      const page = await newDevice(browser, id, options);
+      // On a busy computer a sheet can slide away between the press and the release of a click.
+      const page = await newDevice(browser, id, { reducedMotion: 'reduce', ...options });
       devices.push(page.on('pageerror', (error) => errors.push(error)));
       await page.goto(path);
       return page;

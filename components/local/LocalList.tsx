@@ -38,7 +38,7 @@ function NothingNear({ town, filter }: { town: Town; filter: LocalFilter }): Rea
     <EmptyState
       icon="map-marker-radius-outline"
       title={`${NOTHING[filter]} around ${town.city}`}
-      message="Seen something that your neighbours should know about?"
+      message="Seen something? Let your neighbours know."
     >
       <Button small title="Write a report" href={routes.compose({ report: '1' })} />
       <Button small look="quiet" title="Try another town" onPress={() => openTownPicker()} />

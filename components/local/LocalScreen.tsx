@@ -20,7 +20,7 @@ function ChooseTown({ locator }: { locator: TownLocator }): ReactElement {
           Which town is yours?
         </Txt>
         <Txt variant="row" color="soft">
-          See neighbours’ reports and the news from within {LOCAL_RADIUS_KM} km of it.
+          See reports and news from within {LOCAL_RADIUS_KM} km.
         </Txt>
       </View>
       <TownPicker locator={locator} />

@@ -17,8 +17,8 @@ import { useTownSearch } from '@/lib/local/useTownSearch';
 import { useAppDispatch } from '@/lib/store/hooks';
 
 const FAILURES: Record<LocateFailure, string> = {
-  refused: 'Location is off for Wrenwire. Type your town instead.',
-  unavailable: 'This device couldn’t tell where it is. Type your town instead.',
+  refused: 'Location is off for Wrenwire. Type your town.',
+  unavailable: 'This device couldn’t tell where it is. Type your town.',
   noTown: 'There’s no town close to you. Type the nearest one.',
   unreachable: 'Finding your town needs a connection.',
 };

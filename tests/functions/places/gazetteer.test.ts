@@ -18,6 +18,10 @@ test('a town is found by its id, with its region and country', () => {
   expect(townById(1)).toBeNull();
 });
 
+test('a town whose region code now means another region is shown without one', () => {
+  expect(searchTowns('Saigon')[0]).toMatchObject({ city: 'Ho Chi Minh City', region: null, country: 'Vietnam' });
+});
+
 test.each([
   ['a city centre', 51.38, -2.36, 'Bath'],
   ['a suburb', 51.47, -2.61, 'Bristol'],

@@ -26,6 +26,14 @@ function areasFiledUnder({ url }: Article, { sections }: ArticleText): string[] 
   return [...names.flatMap((name) => name.areas), suffix === 'uk' ? 'GB' : suffix.toUpperCase()];
 }
 
+const homeTowns = new WeakMap<Point, TownRecord | null>();
+
+/** Looked up once for a source, not for each of its articles. */
+function homeTownAt(home: Point): TownRecord | null {
+  if (!homeTowns.has(home)) homeTowns.set(home, townAt(home));
+  return homeTowns.get(home) ?? null;
+}
+
 /** Local outlets carry wire stories too, which name other regions and countries and never their own. */
 function isFromAway(areaNames: PlaceName[], homeTown: TownRecord): boolean {
   const areas = areaNames
@@ -44,6 +52,6 @@ export function placeOf(article: Article, text: ArticleText, home: Point | undef
   const named = townOf(headline, summary, { home, filedUnder: areasFiledUnder(article, text) });
   if (named) return toPlace(named, named);
 
-  const homeTown = home && townAt(home);
+  const homeTown = home && homeTownAt(home);
   return homeTown && !isFromAway([...headline.areas, ...summary.areas], homeTown) ? toPlace(homeTown, homeTown) : null;
 }

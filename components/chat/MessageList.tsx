@@ -10,7 +10,7 @@ import { Spinner } from '@/components/ui/Spinner';
 import type { Message } from '@/domain/chat/message';
 import { selectChat } from '@/lib/chat/chatsSlice';
 import { markSeen } from '@/lib/chat/receipts';
-import { selectIsInView, selectPeerId, selectUnread } from '@/lib/chat/selectors';
+import { selectIsFrozen, selectIsInView, selectPeerId, selectUnread } from '@/lib/chat/selectors';
 import { selectThread, type ThreadRow } from '@/lib/chat/thread';
 import { useFirstUnreadId, useOlderMessages } from '@/lib/chat/useThread';
 import { useAppDispatch, useAppSelector } from '@/lib/store/hooks';
@@ -45,6 +45,8 @@ function Messages({ chatId, rows }: { chatId: string; rows: ThreadRow[] }): Reac
   // A message that is deleted while it is open closes.
   const viewed = rows.find(({ message }) => message.id === viewing?.id && message.status === 'sent')?.message;
   const onShown = useReading(chatId, viewed !== undefined);
+  // The list reports only a change of positions, and other messages can come to stand in the same ones.
+  useEffect(() => listProps.ref.current?.recomputeViewableItems(), [listProps.ref, rows]);
 
   return (
     <View testID="messages" className="flex-1">
@@ -73,7 +75,7 @@ function Messages({ chatId, rows }: { chatId: string; rows: ThreadRow[] }): Reac
         ListHeaderComponent={
           <View className="h-12 items-center justify-center">
             {older.state === 'loading' && <Spinner label="Loading earlier messages" />}
-            {older.state === 'failed' && (
+            {(older.state === 'more' || older.state === 'failed') && (
               <Button small look="text" title="Load earlier messages" onPress={older.load} />
             )}
           </View>
@@ -98,6 +100,7 @@ function Messages({ chatId, rows }: { chatId: string; rows: ThreadRow[] }): Reac
 export function MessageList({ chatId }: { chatId: string }): ReactElement {
   const rows = useAppSelector((state) => selectThread(state, chatId));
   const loaded = useAppSelector((state) => Boolean(selectChat(state, chatId)?.history));
+  const frozen = useAppSelector((state) => selectIsFrozen(state, chatId));
   const older = useOlderMessages(chatId);
   // A whole page can be from someone who is blocked.
   useEffect(() => {
@@ -107,10 +110,9 @@ export function MessageList({ chatId }: { chatId: string }): ReactElement {
   if (rows.length > 0) return <Messages chatId={chatId} rows={rows} />;
   return (
     <View className="flex-1 justify-center">
-      {loaded ? (
-        <EmptyState icon="hand-wave-outline" title="Say hello" message="Only the people in this chat can read it." />
-      ) : (
-        <Awaited />
+      {!loaded && <Awaited />}
+      {loaded && !frozen && (
+        <EmptyState icon="hand-wave-outline" title="Say hello" message="Send a message, a photo or a voice note." />
       )}
     </View>
   );

@@ -1,5 +1,5 @@
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
-import { type Ref, useCallback, useEffect, useRef, useState } from 'react';
+import { type RefObject, useCallback, useEffect, useRef, useState } from 'react';
 
 import type { ThreadRow } from '@/lib/chat/thread';
 
@@ -10,7 +10,7 @@ interface FollowEnd {
   atEnd: boolean;
   toEnd(): void;
   listProps: Pick<FlashListProps<ThreadRow>, 'onScroll' | 'onLayout' | 'onContentSizeChange'> & {
-    ref: Ref<FlashListRef<ThreadRow>>;
+    ref: RefObject<FlashListRef<ThreadRow> | null>;
   };
 }
 

@@ -1,3 +1,4 @@
+import { bulkLoad } from '@/dev/bench/suite';
 import { conversationPath, messagesPath, receiptsPath } from '@/domain/chat/conversation';
 import type { Message, MessageBody, MessageContent } from '@/domain/chat/message';
 import { encodeRanges } from '@/domain/chat/receipt';
@@ -8,7 +9,7 @@ import { runCall } from '@/functions/src/core/run';
 type Said = string | (MessageContent & Pick<Message, 'kind'>);
 
 /** A message's document, as the app writes it. */
-export function storedMessage(conversationId: string, senderId: string, said: Said, at: number): object {
+function storedMessage(conversationId: string, senderId: string, said: Said, at: number): object {
   const body = typeof said === 'string' ? ({ kind: 'text', text: said } satisfies MessageBody) : said;
   return { ...body, conversationId, senderId, status: 'sent', createdAt: new Date(at) };
 }
@@ -19,6 +20,22 @@ export async function addMessage(ctx: ServerContext, chatId: string, senderId: s
     .collection(messagesPath(chatId))
     .add(storedMessage(chatId, senderId, said, ctx.clock.now()));
   return id;
+}
+
+/** "Message 1" and onwards, a millisecond apart and ending now. It needs no trigger to run. */
+export async function addBacklog(
+  { db, clock }: ServerContext,
+  chatId: string,
+  senderId: string,
+  [first, last]: [number, number],
+): Promise<void> {
+  const now = clock.now();
+  const numbers = Array.from({ length: last - first + 1 }, (_, index) => first + index);
+  await bulkLoad(
+    db,
+    numbers.map((n) => [`${messagesPath(chatId)}/m${n}`, storedMessage(chatId, senderId, `Message ${n}`, now - last + n)]),
+  );
+  await db.doc(conversationPath(chatId)).update({ lastMessageAt: new Date(now) });
 }
 
 export async function addDirectChat(ctx: ServerContext, uid: string, userId: string): Promise<string> {

@@ -52,7 +52,11 @@ export function MicButton({ take, recording }: { take: VoiceTake; recording: boo
       onResponderMove={({ nativeEvent }) => {
         if (startX.current - nativeEvent.pageX > CANCEL_DISTANCE) void take.end('discard');
       }}
-      onResponderRelease={() => void take.release()}
+      onResponderRelease={(event) => {
+        // A browser follows a tap with a click, which would land on whatever has since appeared under the finger.
+        event.preventDefault();
+        void take.release();
+      }}
       onResponderTerminate={() => void take.end('keep')}
       {...withoutTouch}
     >

@@ -2,7 +2,7 @@ import { useEffect, useMemo, useState } from 'react';
 
 import { openPermissionHelp } from '@/components/media/openPermissionHelp';
 import { selectIsInView } from '@/lib/chat/selectors';
-import { sendAttachment } from '@/lib/chat/uploads';
+import { holdAttachment, sendAttachment } from '@/lib/chat/uploads';
 import { VOICE_IDLE, type VoiceState, VoiceTake } from '@/lib/chat/voiceTake';
 import { useRecorder } from '@/lib/device/recorder';
 import { useAppDispatch, useAppSelector } from '@/lib/store/hooks';
@@ -27,6 +27,9 @@ export function useVoiceTake(chatId: string): [VoiceState, VoiceTake] {
   useEffect(() => {
     if (!inView) void take.end('keep');
   }, [inView, take]);
-  useEffect(() => () => void take.end('discard'), [take]);
+  useEffect(
+    () => () => void take.leave().then((note) => note && dispatch(holdAttachment(chatId, note))),
+    [chatId, dispatch, take],
+  );
   return [voice, take];
 }

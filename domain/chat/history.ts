@@ -15,15 +15,17 @@ function union(held: Message[], page: Message[]): Message[] {
 }
 
 /**
- * Takes in the newest messages, asked for from a time that `held` covers. A full page that does not touch the run may
- * have a gap behind it, so the run starts again from that page and paging back fetches the rest.
+ * Takes in a page of the newest messages. One that has none in common with the run may have a gap behind it, so the run
+ * starts again from that page, and paging back fetches the rest.
  */
 export function withNewest(held: History | null, page: Message[]): History {
   const oldest = page[MESSAGE_PAGE - 1];
   if (!held) return { messages: page, reachedStart: !oldest };
-  const [newestHeld] = held.messages;
-  const leavesGap = oldest && (!newestHeld || newestFirst(oldest, newestHeld) < 0) && oldest.id !== newestHeld?.id;
-  return leavesGap ? { messages: page, reachedStart: false } : { ...held, messages: union(held.messages, page) };
+  const isHeld = ({ id }: Message): boolean => held.messages.some((message) => message.id === id);
+  if (page.some(isHeld)) return { ...held, messages: union(held.messages, page) };
+  const [newest, newestHeld] = [page[0], held.messages[0]];
+  const isLate = !newest || (newestHeld !== undefined && newestFirst(newestHeld, newest) < 0);
+  return isLate ? held : { messages: page, reachedStart: !oldest && !newestHeld };
 }
 
 /** Takes in the page from before `beforeId`, unless the run has started again since it was asked for. */

@@ -75,11 +75,10 @@ export function hasRead({ deliveredTo, read }: Receipt, message: Message): boole
   return message.createdAt <= deliveredTo && read.some(([after, upTo]) => after < at && at <= upTo);
 }
 
-export const readUpTo = ({ read }: Receipt): number => read.at(-1)?.[1] ?? 0;
-
 /** Those that came after the last one read. Messages that the person scrolled past don't hold the badge up. */
-export function unreadAmong(incoming: readonly Message[], receipt: Receipt): Message[] {
-  return incoming.filter((message) => microsOf(message) > readUpTo(receipt));
+export function unreadAmong(incoming: readonly Message[], { read }: Receipt): Message[] {
+  const readTo = read.at(-1)?.[1] ?? 0;
+  return incoming.filter((message) => microsOf(message) > readTo);
 }
 
 export function tickFrom(receipt: Receipt | undefined, message: Message): Tick {

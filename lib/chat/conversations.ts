@@ -3,7 +3,9 @@ import { Refusal } from '@/domain/refusal';
 import { selectViewerId } from '@/lib/account/sessionSlice';
 import type { AppThunk } from '@/lib/store/store';
 
+import { selectUploadsIn } from './attachments';
 import { chatRemoved, conversationReceived, selectChat } from './chatsSlice';
+import { discardUpload } from './uploads';
 
 export const draftKey = (chatId: string): string => `chatDraft:${chatId}`;
 
@@ -15,8 +17,9 @@ export const storeConversation =
 /** The person is no longer a member, so nothing of the chat stays on the device. */
 export const forgetChat =
   (chatId: string): AppThunk =>
-  (dispatch, _getState, { local }) => {
+  (dispatch, getState, { local }) => {
     dispatch(chatRemoved(chatId));
+    for (const { id } of selectUploadsIn(getState(), chatId)) dispatch(discardUpload(id));
     void local.writeValue(draftKey(chatId), null);
   };
 

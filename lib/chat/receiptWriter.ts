@@ -4,7 +4,6 @@ import {
   encodeRanges,
   hasRead,
   joinReceipts,
-  readUpTo,
   type Receipt,
   sameReceipt,
   type StoredReceipt,
@@ -26,8 +25,8 @@ const WAIT_MS = {
   seen: 250,
   /** In an open chat, being seen usually follows, and one write then says both. */
   delivered: SECOND_MS,
-  /** Scrolling back through a backlog is written once, at its end. */
-  partWay: 60 * SECOND_MS,
+  /** Scrolling back through a backlog is written once: at its end, or when the reader has stopped. */
+  partWay: 30 * SECOND_MS,
 };
 
 function receiptToWrite({ history, progress }: Chat, uid: string): Receipt {
@@ -42,8 +41,10 @@ function waitFor(state: RootState, chat: Chat, uid: string): number | null {
   const wanted = receiptToWrite(chat, uid);
   if (!stored || sameReceipt(stored, wanted)) return null;
   if (!selectIsInView(state, id)) return WAIT_MS.outOfView;
-  if (readUpTo(wanted) > readUpTo(stored) || selectIncoming(state, id).every((message) => hasRead(wanted, message)))
-    return WAIT_MS.seen;
+  const incoming = selectIncoming(state, id);
+  const [newest] = incoming;
+  const sawNewest = newest && hasRead(wanted, newest) && !hasRead(stored, newest);
+  if (sawNewest || incoming.every((message) => hasRead(wanted, message))) return WAIT_MS.seen;
   return wanted.deliveredTo > stored.deliveredTo ? WAIT_MS.delivered : WAIT_MS.partWay;
 }
 
@@ -64,7 +65,7 @@ const writeReceipt =
 export const keepReceiptsWritten =
   (uid: string): AppThunk<Stop> =>
   (dispatch, getState, { subscribe }) => {
-    const planned = new Map<string, { waitMs: number; timer: ReturnType<typeof setTimeout> }>();
+    const planned = new Map<string, { waitMs: number; progress: Receipt; timer: ReturnType<typeof setTimeout> }>();
     const failures = new Map<string, number>();
     const writing = new Set<string>();
     let stopped = false;
@@ -86,10 +87,12 @@ export const keepReceiptsWritten =
       for (const [id, chat] of Object.entries(selectChatsState(state).byId)) {
         const waitMs = writing.has(id) ? null : waitFor(state, chat, uid);
         const plan = planned.get(id);
-        if (waitMs === null || (plan && plan.waitMs <= waitMs)) continue;
+        const stillScrolling = plan?.waitMs === WAIT_MS.partWay && plan.progress !== chat.progress;
+        if (waitMs === null || (plan && plan.waitMs <= waitMs && !stillScrolling)) continue;
         clearTimeout(plan?.timer);
         const failed = failures.get(id);
-        planned.set(id, { waitMs, timer: setTimeout(() => void write(id), failed ? backoffMs(failed) : waitMs) });
+        const timer = setTimeout(() => void write(id), failed ? backoffMs(failed) : waitMs);
+        planned.set(id, { waitMs, timer, progress: chat.progress });
       }
     }
 

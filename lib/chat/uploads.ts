@@ -5,6 +5,7 @@ import { abandonUpload, uploadMedia } from '@/lib/media/uploadMedia';
 import type { AppThunk } from '@/lib/store/store';
 
 import { type Attachment, selectUploads, type Upload, uploadAdded, uploadChanged, uploadEnded } from './attachments';
+import { selectChat } from './chatsSlice';
 import { sendMessage, warnOfUnsent } from './sendMessage';
 
 const SAVED_UPLOADS = 'chatUploads';
@@ -67,11 +68,20 @@ export const runUpload =
     }
   };
 
+/** Puts an attachment in its chat, unsent, with Retry and Discard. Returns its id. */
+export const holdAttachment =
+  (conversationId: string, attachment: Attachment): AppThunk<string> =>
+  (dispatch, getState, { clock }) => {
+    const id = newId();
+    // The chat is gone after a removal or a sign-out, and nothing of it may stay behind.
+    if (!selectChat(getState(), conversationId)) return id;
+    const failure = 'You left before sending this.';
+    dispatch(uploadAdded({ ...attachment, id, conversationId, startedAt: clock.now(), progress: 0, failure }));
+    dispatch(saveUploads());
+    return id;
+  };
+
 export const sendAttachment =
   (conversationId: string, attachment: Attachment): AppThunk<Promise<void>> =>
-  (dispatch, _getState, { clock }) => {
-    const id = newId();
-    dispatch(uploadAdded({ ...attachment, id, conversationId, startedAt: clock.now(), progress: 0, failure: null }));
-    dispatch(saveUploads());
-    return dispatch(runUpload(id));
-  };
+  (dispatch) =>
+    dispatch(runUpload(dispatch(holdAttachment(conversationId, attachment))));

@@ -75,6 +75,12 @@ export class VoiceTake {
     if (outcome === 'send') this.host.onSend(note);
   }
 
+  /** The chat has closed. Stops the microphone, and hands over what was neither sent nor discarded. */
+  async leave(): Promise<Attachment | null> {
+    await this.end('keep');
+    return this.kept;
+  }
+
   private change(changes: Partial<VoiceState>): void {
     this.state = { ...this.state, ...changes };
     this.host.onChange(this.state);

@@ -33,7 +33,10 @@ export async function addBacklog(
   const numbers = Array.from({ length: last - first + 1 }, (_, index) => first + index);
   await bulkLoad(
     db,
-    numbers.map((n) => [`${messagesPath(chatId)}/m${n}`, storedMessage(chatId, senderId, `Message ${n}`, now - last + n)]),
+    numbers.map((n) => [
+      `${messagesPath(chatId)}/m${n}`,
+      storedMessage(chatId, senderId, `Message ${n}`, now - last + n),
+    ]),
   );
   await db.doc(conversationPath(chatId)).update({ lastMessageAt: new Date(now) });
 }

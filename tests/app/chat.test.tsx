@@ -84,5 +84,7 @@ test('the share sheet sends to the chosen chat', async () => {
   await show(<ShareToChatSheet body={{ kind: 'chirpShare', sharedId: 'c1' }} onSent={jest.fn()} />);
   fireEvent.press(await screen.findByText('Weir crew'));
   fireEvent.press(screen.getByText('Send'));
-  await waitFor(() => expect(server.documents.createOnce.mock.lastCall?.[1]).toMatchObject({ conversationId: 'crew', sharedId: 'c1' }));
+  await waitFor(() =>
+    expect(server.documents.createOnce.mock.lastCall?.[1]).toMatchObject({ conversationId: 'crew', sharedId: 'c1' }),
+  );
 });

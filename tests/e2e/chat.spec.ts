@@ -24,14 +24,16 @@ const test = base.extend<{ pair: Pair }>({
   pair: async ({ member, server }, use) => {
     const [ada, ben] = await Promise.all([member({ displayName: 'Ada' }), member({ displayName: 'Ben' })]);
     const chatId = await addDirectChat(server, ada.id, ben.id);
-    const stored = () => readQuery<Message>(server.db.collection(`conversations/${chatId}/messages`).orderBy('createdAt'));
+    const stored = () =>
+      readQuery<Message>(server.db.collection(`conversations/${chatId}/messages`).orderBy('createdAt'));
     await use({ ada, ben, chatId, path: `/chat/${chatId}`, stored });
   },
 });
 
 const box = (page: Page) => page.getByRole('textbox', { name: 'Message' });
 const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
-const bubble = (page: Page, text: string) => page.getByTestId('message').filter({ has: page.getByText(text, { exact: true }) });
+const bubble = (page: Page, text: string) =>
+  page.getByTestId('message').filter({ has: page.getByText(text, { exact: true }) });
 const tick = (page: Page, text: string, name: string) => bubble(page, text).getByRole('img', { name, exact: true });
 const topOf = async (page: Page, text: string) => (await bubble(page, text).boundingBox())!.y;
 
@@ -56,7 +58,10 @@ const setVisibility = (page: Page, value: 'visible' | 'hidden') =>
     document.dispatchEvent(new Event('visibilitychange'));
   }, value);
 
-test('check 6: typing shows within 2 s, and the tick goes to read once the message is viewed', async ({ open, pair }) => {
+test('check 6: typing shows within 2 s, and the tick goes to read once the message is viewed', async ({
+  open,
+  pair,
+}) => {
   const [ada, ben] = await Promise.all([open(pair.ada, pair.path), open(pair.ben, pair.path)]);
   await ben.evaluate(`{ const now = Date.now; Date.now = () => now() - ${10 * MINUTE_MS}; }`);
   await expect(ben.getByText('Say hello')).toBeVisible();
@@ -80,10 +85,16 @@ test('check 6: typing shows within 2 s, and the tick goes to read once the messa
   for (const page of [ada, ben]) expect(await topOf(page, '避難')).toBeGreaterThan(await topOf(page, 'Are you safe?'));
 });
 
-test('check 7: messages sent offline show as sending, survive a restart, and arrive once and in order', async ({ open, pair, server }) => {
+test('check 7: messages sent offline show as sending, survive a restart, and arrive once and in order', async ({
+  open,
+  pair,
+  server,
+}) => {
   await addMessage(server, pair.chatId, pair.ben.id, 'Where are you?');
   const ada = await open(pair.ada, pair.path);
-  await expect.poll(async () => (await server.db.doc(`conversations/${pair.chatId}/receipts/${pair.ada.id}`).get()).get('read')).toBeTruthy();
+  await expect
+    .poll(async () => (await server.db.doc(`conversations/${pair.chatId}/receipts/${pair.ada.id}`).get()).get('read'))
+    .toBeTruthy();
 
   await goOffline(ada);
   for (const text of ['one', 'two', 'three']) await say(ada, text);
@@ -112,7 +123,11 @@ test('check 8: holding a refused microphone shows the settings link and records 
   expect(await pair.stored()).toEqual([]);
 });
 
-test('check 11: someone who is blocked cannot message the blocker, and no longer sees their Chirps', async ({ open, pair, server }) => {
+test('check 11: someone who is blocked cannot message the blocker, and no longer sees their Chirps', async ({
+  open,
+  pair,
+  server,
+}) => {
   const text = `The lock gates are shut, says ${pair.ben.handle}`;
   await addFollow(server, pair.ada.id, pair.ben.id);
   await addChirp(server, { authorId: pair.ben.id, text, topics: ['weather'] });
@@ -177,7 +192,10 @@ test('a group is made, renamed and changed by its admin @chat', async ({ member,
 });
 
 test('a voice message and a photo open on the other device @chat', async ({ open, pair }) => {
-  const [ada, ben] = await Promise.all([open(pair.ada, pair.path, { permissions: ['microphone'] }), open(pair.ben, pair.path)]);
+  const [ada, ben] = await Promise.all([
+    open(pair.ada, pair.path, { permissions: ['microphone'] }),
+    open(pair.ben, pair.path),
+  ]);
   await holdMic(ada);
   await expect(ada.getByText('Slide to cancel')).toBeVisible();
   await ada.mouse.move(150, 810, { steps: 3 });
@@ -201,7 +219,10 @@ test('a voice message and a photo open on the other device @chat', async ({ open
   await ada.mouse.up();
   await button(ben, 'Play voice message').click();
   await expect(ben.getByRole('progressbar', { name: 'Played' })).not.toHaveAttribute('aria-valuenow', '0');
-  expect(await pair.stored()).toMatchObject([{ kind: 'image', status: 'sent' }, { kind: 'voice', status: 'sent' }]);
+  expect(await pair.stored()).toMatchObject([
+    { kind: 'image', status: 'sent' },
+    { kind: 'voice', status: 'sent' },
+  ]);
 });
 
 test('a long history pages back without a jump or a hole @chat', async ({ open, pair, server }) => {
@@ -211,7 +232,9 @@ test('a long history pages back without a jump or a hole @chat', async ({ open, 
 
   // Scrolls up in steps, and notes any message that moves by more than the step.
   const { seen, jumps } = await ada.getByTestId('messages').evaluate(async (list) => {
-    const scroller = [...list.querySelectorAll('div')].find((div) => /auto|scroll/.test(getComputedStyle(div).overflowY))!;
+    const scroller = [...list.querySelectorAll('div')].find((div) =>
+      /auto|scroll/.test(getComputedStyle(div).overflowY),
+    )!;
     const places = () =>
       new Map(
         [...list.querySelectorAll('[data-testid=message] [dir]')]
@@ -238,7 +261,11 @@ test('a long history pages back without a jump or a hole @chat', async ({ open, 
   await expect(bubble(ada, 'Leaving now')).toBeInViewport();
 });
 
-test('a chat starts from a profile, takes a shared Chirp, and lets a message be deleted @chat', async ({ member, open, server }) => {
+test('a chat starts from a profile, takes a shared Chirp, and lets a message be deleted @chat', async ({
+  member,
+  open,
+  server,
+}) => {
   const [ada, ben] = await Promise.all([member({ displayName: 'Ada' }), member({ displayName: 'Ben' })]);
   const chirpId = await addChirp(server, { authorId: ben.id, text: 'Otters under the footbridge' });
   const [sender, recipient] = await Promise.all([open(ada, `/u/${ben.handle}`), open(ben, '/chats')]);

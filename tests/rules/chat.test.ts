@@ -26,7 +26,10 @@ const conversation = (type: string, memberIds: string[], joinedAt = {}) => ({
   joinedAt: { ...Object.fromEntries(memberIds.map((id) => [id, START])), ...joinedAt },
 });
 const send = (uid: string, chat: string, fields?: object) =>
-  rules.as(uid).collection(`${chat}/messages`).add(message(chat, uid, fields));
+  rules
+    .as(uid)
+    .collection(`${chat}/messages`)
+    .add(message(chat, uid, fields));
 const RECEIPT = { deliveredTo: JOINED, read: '1-2;' };
 
 /** Everything that a member does in a chat. */
@@ -82,8 +85,18 @@ describe('who can use a chat', () => {
 
   test.each(['owner', 'friend'])('after a block, %s keeps the history and sees no more of the other', async (uid) => {
     await rules.given({ 'blocks/owner_friend': { blockerId: 'owner', blockedId: 'friend' } });
-    expect(await allowedUses(uid, DIRECT)).toEqual(['read the chat', 'read a message', 'list messages', 'write a receipt']);
-    await assertFails(rules.as(uid).doc(`${DIRECT}/receipts/${uid === 'owner' ? 'friend' : 'owner'}`).get());
+    expect(await allowedUses(uid, DIRECT)).toEqual([
+      'read the chat',
+      'read a message',
+      'list messages',
+      'write a receipt',
+    ]);
+    await assertFails(
+      rules
+        .as(uid)
+        .doc(`${DIRECT}/receipts/${uid === 'owner' ? 'friend' : 'owner'}`)
+        .get(),
+    );
   });
 
   test('a paused account reads but does not send', async () => {
@@ -106,7 +119,8 @@ describe('who can use a chat', () => {
   });
 
   test('people list only their own chats', async () => {
-    const chatsOf = (uid: string) => rules.as(uid).collection('conversations').where('memberIds', 'array-contains', 'owner');
+    const chatsOf = (uid: string) =>
+      rules.as(uid).collection('conversations').where('memberIds', 'array-contains', 'owner');
     await assertSucceeds(chatsOf('owner').get());
     await assertFails(chatsOf('stranger').get());
   });
@@ -158,7 +172,11 @@ describe('a message', () => {
 });
 
 test('a receipt is its member’s own, well formed, and not from the future', async () => {
-  const write = (uid: string, fields: object) => rules.as('owner').doc(`${DIRECT}/receipts/${uid}`).set({ ...RECEIPT, ...fields });
+  const write = (uid: string, fields: object) =>
+    rules
+      .as('owner')
+      .doc(`${DIRECT}/receipts/${uid}`)
+      .set({ ...RECEIPT, ...fields });
   const micros = Date.now() * 1000;
   const ranges = (count: number) => encodeRanges(Array<ReadRange>(count).fill([micros, micros]));
   await assertSucceeds(write('owner', { read: ranges(MAX_READ_RANGES) }));

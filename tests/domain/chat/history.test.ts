@@ -4,7 +4,8 @@ import { type History, withNewest, withOlder } from '@/domain/chat/history';
 import { MESSAGE_PAGE, messageKey, newestFirst, parseMessageKey } from '@/domain/chat/message';
 import { aMessage } from '@/tests/support/chatSamples';
 
-const pageUpTo = (newest: number) => Array.from({ length: Math.min(MESSAGE_PAGE, newest) }, (_, i) => aMessage(newest - i));
+const pageUpTo = (newest: number) =>
+  Array.from({ length: Math.min(MESSAGE_PAGE, newest) }, (_, i) => aMessage(newest - i));
 const numbersIn = ({ messages }: History) => messages.map(({ id }) => Number(id.slice(1)));
 
 function pageBack(held: History) {
@@ -35,7 +36,10 @@ test('an older page is dropped if the run has started again meanwhile', () => {
 });
 
 test('messages of the same instant are ordered by id', () => {
-  expect([aMessage(1, { id: 'a' }), aMessage(1, { id: 'b' })].sort(newestFirst).map(({ id }) => id)).toEqual(['b', 'a']);
+  expect([aMessage(1, { id: 'a' }), aMessage(1, { id: 'b' })].sort(newestFirst).map(({ id }) => id)).toEqual([
+    'b',
+    'a',
+  ]);
 });
 
 test('a message’s key survives the underscore in a direct chat’s id', () => {

@@ -1,6 +1,15 @@
 import fc from 'fast-check';
 
-import { decodeReceipt, encodeRanges, hasRead, joinReceipts, NO_RECEIPT, type Receipt, receiptForSeeing, tickOf } from '@/domain/chat/receipt';
+import {
+  decodeReceipt,
+  encodeRanges,
+  hasRead,
+  joinReceipts,
+  NO_RECEIPT,
+  type Receipt,
+  receiptForSeeing,
+  tickOf,
+} from '@/domain/chat/receipt';
 import { aGroup, aMessage } from '@/tests/support/chatSamples';
 
 const incoming = Array.from({ length: 30 }, (_, i) => aMessage(30 - i));

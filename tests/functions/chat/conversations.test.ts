@@ -8,8 +8,10 @@ import { freshWorld } from '@/tests/support/world';
 const world = freshWorld();
 const conversationId = 'weircrew';
 const group = async () => (await world.read<Conversation>(`conversations/${conversationId}`))!;
-const history = () => readQuery<Message>(world.db.collection(`conversations/${conversationId}/messages`).orderBy('createdAt'));
-const create = (userIds = ['ben', 'cy'], name = ' Weir\ncrew ') => world.call('ada', 'createGroup', { conversationId, name, userIds });
+const history = () =>
+  readQuery<Message>(world.db.collection(`conversations/${conversationId}/messages`).orderBy('createdAt'));
+const create = (userIds = ['ben', 'cy'], name = ' Weir\ncrew ') =>
+  world.call('ada', 'createGroup', { conversationId, name, userIds });
 const remove = (uid: string, userId: string) => world.call(uid, 'removeFromGroup', { conversationId, userId });
 
 beforeEach(() => Promise.all(['ada', 'ben', 'cy', 'di'].map((id) => world.addMember({ id }))));
@@ -19,13 +21,17 @@ test('a pair has one direct chat, whoever starts it, and it is unlisted until so
   expect(await world.call('ada', 'startDirectChat', { userId: 'ben' })).toEqual(first);
   expect(first).toMatchObject({ id: 'ada_ben', type: 'direct', lastMessageAt: null });
   await expect(world.call('ada', 'addToGroup', { conversationId: first.id, userIds: ['cy'] })).rejects.toThrow('admin');
-  await expect(world.call('ada', 'removeFromGroup', { conversationId: first.id, userId: 'ada' })).rejects.toThrow('not a group');
+  await expect(world.call('ada', 'removeFromGroup', { conversationId: first.id, userId: 'ada' })).rejects.toThrow(
+    'not a group',
+  );
 });
 
 test('there is no chat with oneself, with nobody, or across a block', async () => {
   await addBlock(world.ctx, 'ben', 'ada');
   await expect(world.call('ada', 'startDirectChat', { userId: 'ada' })).rejects.toThrow('other than yourself');
-  await expect(world.call('ada', 'startDirectChat', { userId: 'nobody' })).rejects.toThrow('can’t message this account');
+  await expect(world.call('ada', 'startDirectChat', { userId: 'nobody' })).rejects.toThrow(
+    'can’t message this account',
+  );
   await expect(world.call('ada', 'startDirectChat', { userId: 'ben' })).rejects.toThrow('can’t message @ben');
   await expect(world.call('ben', 'startDirectChat', { userId: 'ada' })).rejects.toThrow('can’t message @ada');
 });
@@ -37,14 +43,18 @@ test('a group needs a name and 3 to 50 different people, and asking twice makes 
   expect(await create()).toMatchObject({ name: 'Weir crew', adminId: 'ada', memberIds: ['ada', 'ben', 'cy'] });
   await create();
   expect(await history()).toMatchObject([{ kind: 'created' }]);
-  await expect(world.call('di', 'createGroup', { conversationId, name: 'Mine', userIds: ['ben', 'cy'] })).rejects.toThrow('not in this chat');
+  await expect(
+    world.call('di', 'createGroup', { conversationId, name: 'Mine', userIds: ['ben', 'cy'] }),
+  ).rejects.toThrow('not in this chat');
 });
 
 test('a blocked person cannot reach the blocker through a group', async () => {
   await addBlock(world.ctx, 'ben', 'ada');
   await expect(create(['ben', 'cy'])).rejects.toThrow('can’t message @ben');
   await create(['cy', 'di']);
-  await expect(world.call('ada', 'addToGroup', { conversationId, userIds: ['ben'] })).rejects.toThrow('can’t message @ben');
+  await expect(world.call('ada', 'addToGroup', { conversationId, userIds: ['ben'] })).rejects.toThrow(
+    'can’t message @ben',
+  );
   await addMessage(world.ctx, conversationId, 'ada', 'Hello all');
   await world.settle();
   expect(world.pushes.map(({ userId }) => userId).sort()).toEqual(['cy', 'di']);

@@ -13,7 +13,8 @@ const world = freshWorld();
 const moderated = chat.moderated!.message!;
 let conversationId: string;
 
-const stored = async (id: string, chatId = conversationId) => (await world.read<Message>(`conversations/${chatId}/messages/${id}`))!;
+const stored = async (id: string, chatId = conversationId) =>
+  (await world.read<Message>(`conversations/${chatId}/messages/${id}`))!;
 const group = async () => (await world.read<Conversation>(`conversations/${conversationId}`))!;
 const urlsFor = (uid: string, messageId: string) => world.call(uid, 'getMessageUrls', { conversationId, messageId });
 const remove = (uid: string, messageId: string) => world.call(uid, 'deleteMessage', { conversationId, messageId });
@@ -75,7 +76,10 @@ describe('a new message', () => {
   });
 
   test('pauses a sender who is past the rate limit', async () => {
-    const uses = Array.from({ length: RATE_LIMITS.message.max - 1 }, (_, i) => ({ itemId: `m${i}`, at: world.clock.now() }));
+    const uses = Array.from({ length: RATE_LIMITS.message.max - 1 }, (_, i) => ({
+      itemId: `m${i}`,
+      at: world.clock.now(),
+    }));
     await world.db.doc('accounts/ben/allowances/message').set({ uses });
     await say('ben', 'The last that fits');
     await world.settle();
@@ -104,7 +108,14 @@ describe('deleting', () => {
     await remove('ada', id);
     await remove('ada', id);
     await world.settle();
-    expect(await stored(id)).toEqual({ id, conversationId, senderId: 'ada', kind: 'image', status: 'deleted', createdAt: expect.any(Number) });
+    expect(await stored(id)).toEqual({
+      id,
+      conversationId,
+      senderId: 'ada',
+      kind: 'image',
+      status: 'deleted',
+      createdAt: expect.any(Number),
+    });
     expect(await group()).toMatchObject({ revision: 1, revisedId: id });
     expect(world.media.files.size).toBe(0);
   });
@@ -125,7 +136,11 @@ describe('moderation', () => {
   test('only a member who could read a message can report it, with only the context that they could read', async () => {
     await say('ben', 'Open?');
     const early = await say('ada', 'No');
-    expect(await capture('ben', early)).toMatchObject({ authorId: 'ada', text: 'No', context: [{ authorId: 'ben', text: 'Open?' }] });
+    expect(await capture('ben', early)).toMatchObject({
+      authorId: 'ada',
+      text: 'No',
+      context: [{ authorId: 'ben', text: 'Open?' }],
+    });
     expect(await capture('di', early)).toBeNull();
     await world.call('ada', 'addToGroup', { conversationId, userIds: ['di'] });
     world.clock.advance(MINUTE_MS);
@@ -173,5 +188,6 @@ test('erasing an account leaves its text with the recipients, and nothing else',
   expect((await stored(photo.id)).status).toBe('deleted');
   expect(await group()).toMatchObject({ memberIds: ['ben', 'cy'], adminId: 'ben' });
   expect(world.media.files.size).toBe(0);
-  for (const name of ['receipts', 'chatMutes', 'withheldMessages']) expect((await world.db.collectionGroup(name).get()).size).toBe(0);
+  for (const name of ['receipts', 'chatMutes', 'withheldMessages'])
+    expect((await world.db.collectionGroup(name).get()).size).toBe(0);
 });

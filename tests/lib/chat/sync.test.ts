@@ -115,7 +115,9 @@ describe('sending', () => {
   test('stores one message when the acknowledgement is lost and the app restarts', async () => {
     await launch();
     const create = server.documents.createOnce.getMockImplementation()!;
-    server.documents.createOnce.mockImplementationOnce((...args) => create(...args).then(() => new Promise(() => undefined)));
+    server.documents.createOnce.mockImplementationOnce((...args) =>
+      create(...args).then(() => new Promise(() => undefined)),
+    );
     send('At the weir');
     await pass();
     expect(texts()).toEqual(['At the weir']);
@@ -130,7 +132,10 @@ describe('sending', () => {
     store.dispatch(connectionChanged(false));
     ['one', 'two', 'three'].forEach(send);
     await pass(30 * MINUTE_MS);
-    expect(rows().at(-1)).toMatchObject({ message: { text: 'three', createdAt: aMessage(1).createdAt }, unsent: { failure: null } });
+    expect(rows().at(-1)).toMatchObject({
+      message: { text: 'three', createdAt: aMessage(1).createdAt },
+      unsent: { failure: null },
+    });
     store.dispatch(connectionChanged(true));
     await pass();
     expect(server.texts()).toEqual(['Message 1', 'one', 'two', 'three']);
@@ -170,7 +175,10 @@ describe('a new message', () => {
     expect(store.getState()).toMatchObject({ badges: { chats: 1 }, toast: null });
     server.say(1);
     await pass(0);
-    expect(store.getState()).toMatchObject({ badges: { chats: 2 }, toast: { message: 'Ada in Weir crew: Message 2', href: '/chat/crew' } });
+    expect(store.getState()).toMatchObject({
+      badges: { chats: 2 },
+      toast: { message: 'Ada in Weir crew: Message 2', href: '/chat/crew' },
+    });
   });
 
   test('raises neither in a muted chat, and no toast in the open one', async () => {
@@ -202,13 +210,16 @@ describe('receipts', () => {
     server.say(1);
     store.dispatch(markSeen('crew', ['m1']));
     await pass();
-    expect(await server.documents.get('conversations/crew/receipts/viewer')).toMatchObject({ deliveredTo: aMessage(1).createdAt, read: '' });
+    expect(await server.documents.get('conversations/crew/receipts/viewer')).toMatchObject({
+      deliveredTo: aMessage(1).createdAt,
+      read: '',
+    });
   });
 
   test.each([
-['upwards', 2],
-['downwards', 1],
-])('for 50 messages read slowly %s take %d writes', async (direction, writes) => {
+    ['upwards', 2],
+    ['downwards', 1],
+  ])('for 50 messages read slowly %s take %d writes', async (direction, writes) => {
     server.say(50);
     await launch();
     server.documents.merge.mockClear();
@@ -240,16 +251,19 @@ describe('typing', () => {
     expect(store.runtime.documents.merge).toHaveBeenCalledTimes(3);
   });
 
-  test.each([-HOUR_MS, 0, HOUR_MS])('lasts 5 s on a clock that is %d ms out, and an old signal not at all', async (error) => {
-    server.put('conversations/crew/typing/ben', { at: Date.now() - MINUTE_MS });
-    await launch({ services: { clock: { now: () => Date.now() + error } } });
-    let typists: string[] = [];
-    store.dispatch(watchTyping('crew', (signals) => (typists = signals.map(({ id }) => id))));
-    await pass(0);
-    server.put('conversations/crew/typing/ada', { at: Date.now() });
-    await pass(TYPING_LASTS_MS - 1);
-    expect(typists).toEqual(['ada']);
-    await pass(1);
-    expect(typists).toEqual([]);
-  });
+  test.each([-HOUR_MS, 0, HOUR_MS])(
+    'lasts 5 s on a clock that is %d ms out, and an old signal not at all',
+    async (error) => {
+      server.put('conversations/crew/typing/ben', { at: Date.now() - MINUTE_MS });
+      await launch({ services: { clock: { now: () => Date.now() + error } } });
+      let typists: string[] = [];
+      store.dispatch(watchTyping('crew', (signals) => (typists = signals.map(({ id }) => id))));
+      await pass(0);
+      server.put('conversations/crew/typing/ada', { at: Date.now() });
+      await pass(TYPING_LASTS_MS - 1);
+      expect(typists).toEqual(['ada']);
+      await pass(1);
+      expect(typists).toEqual([]);
+    },
+  );
 });

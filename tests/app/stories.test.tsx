@@ -61,16 +61,16 @@ test('rings are unseen first and then newest first, only of people followed, and
 
 test('a photo’s time and view start when it shows, and a pause stops the time', async () => {
   const { store } = await watch('photo', 'photo');
-  const { createOnce } = store.runtime.documents;
+  const queue = jest.spyOn(store.runtime.outbox, 'add').mockResolvedValue(true);
   await pass(8000);
-  expect(createOnce).not.toHaveBeenCalled();
+  expect(queue).not.toHaveBeenCalled();
 
   fireEvent(screen.getByTestId('story-photo'), 'load', { nativeEvent: {} });
   await pass(PHOTO_SHOWN_MS - 1000);
   await press('Pause');
   await pass(10_000);
   expect(screen.getByLabelText('Story 1 of 2')).toBeTruthy();
-  expect(jest.mocked(createOnce).mock.calls.map(([path]) => path)).toEqual(['storyViews/viewer_s0']);
+  expect(queue.mock.calls).toMatchObject([[{ payload: { storyId: 's0', viewerId: 'viewer' } }]]);
 
   await press('Play');
   await pass(1000);

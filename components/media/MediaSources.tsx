@@ -89,7 +89,7 @@ export function MediaSources({ purpose, onChosen }: MediaSourcesProps): ReactEle
       {hasStore && refusedDevice && (
         <Notice
           tone="warning"
-          message={`Wrenwire isn’t allowed to use the ${refusedDevice}. Your library still works.`}
+          message={`The ${refusedDevice} is blocked. Your library still works.`}
           action={
             <Button small look="text" title="Open settings" onPress={() => openPermissionSettings(refusedDevice)} />
           }

@@ -40,7 +40,7 @@ function NoStory({ loaded: { value, error, retry } }: { loaded: Loaded<ServedSto
     <EmptyState
       icon="timer-sand-complete"
       title="No Story to show"
-      message="Stories last 24 hours, and only followers can see them."
+      message="It may have ended. Stories last 24 hours, and only followers can see them."
     />
   );
 }

@@ -28,7 +28,7 @@ export function NewStoryScreen(): ReactElement {
           icon="camera-iris"
           color="violet"
           title="Share a moment"
-          message="Only your followers see a Story. After 24 hours it is deleted."
+          message="Only your followers see it, for 24 hours."
         />
         <LazyMediaSources purpose="story" onChosen={setMedia} />
       </ScrollView>

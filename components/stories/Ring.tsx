@@ -20,7 +20,7 @@ interface RingProps {
 /** An unseen ring is thick as well as bright, so that colour is not the only difference. */
 export function Ring({ userId, state, name, label, href }: RingProps): ReactElement {
   return (
-    <Tap href={href} label={label} className="w-[76px] items-center gap-1 rounded-2xl pt-1">
+    <Tap href={href} label={label} className="w-20 items-center gap-1 rounded-2xl pt-1">
       <View
         className={classes(
           'h-16 w-16 items-center justify-center overflow-hidden rounded-full',
@@ -44,7 +44,7 @@ export function Ring({ userId, state, name, label, href }: RingProps): ReactElem
         color={state === 'unseen' ? 'ink' : 'soft'}
         numberOfLines={1}
         maxFontSizeMultiplier={1.2}
-        className="max-w-full px-0.5"
+        className="max-w-full px-1"
       >
         {name}
       </Txt>

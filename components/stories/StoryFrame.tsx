@@ -10,7 +10,7 @@ const SHAPE = 9 / 16;
 const FOOTER_HEIGHT = 64;
 const TOP_GAP = 12;
 /** In a short window the card gives up its shape before its controls get cramped. */
-const NARROWEST = 360;
+const NARROWEST = 276;
 
 interface StoryFrameProps {
   children: ReactNode;

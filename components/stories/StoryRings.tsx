@@ -19,7 +19,7 @@ function OwnRing(): ReactElement {
   const empty = useRingState(uid) === 'none';
   const opens = empty ? ADD : { label: 'View your Story', href: routes.stories(uid) };
   return (
-    <View className="pl-2 pr-1.5">
+    <View className="pl-2 pr-1">
       <Ring userId={uid} state={empty ? 'none' : 'unseen'} name="Your Story" {...opens} />
       {/* With no Story the ring itself adds one, and keyboards and screen readers need no second stop. */}
       <Tap

@@ -117,7 +117,7 @@ test('with the microphone refused the library works, and a retry after a lost an
     .mockRejectedValueOnce(new Error('Lost'));
   await renderScreen(<NewStoryScreen />, { services: { media: { upload } }, calls: { createStory } });
 
-  await screen.findByText(/isn’t allowed to use the microphone/);
+  await screen.findByText(/The microphone is blocked/);
   expect(screen.getByRole('button', { name: 'Record a video' })).toBeDisabled();
   expect(screen.getByRole('button', { name: 'Take a photo' })).toBeEnabled();
   await press('Open settings');

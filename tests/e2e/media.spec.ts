@@ -8,13 +8,13 @@ import { expect, goOffline, goOnline, test } from './fixtures';
 import { button, pickFromLibrary, shareStory, storiesOf } from './storySteps';
 
 /** How the browser draws a stored file. The test files are red above blue when upright. */
-function drawn(page: Page, file: Buffer, mediaType: string) {
+function drawn(page: Page, url: string, mediaType: string) {
   return page.evaluate(
-    async ([base64, type]) => {
+    async ([src, type]) => {
       const element = document.createElement(type === 'photo' ? 'img' : 'video');
       await new Promise((resolve, reject) => {
         Object.assign(element, { onload: resolve, onseeked: resolve, onerror: reject });
-        Object.assign(element, { src: `data:application/octet-stream;base64,${base64}`, currentTime: 0.1 });
+        Object.assign(element, { crossOrigin: 'anonymous', src, currentTime: 0.1 });
       });
       const bitmap = await createImageBitmap(element);
       const canvas = new OffscreenCanvas(4, 4).getContext('2d')!;
@@ -22,7 +22,7 @@ function drawn(page: Page, file: Buffer, mediaType: string) {
       const colourAt = (x: number, y: number) => (canvas.getImageData(x, y, 1, 1).data[0] > 128 ? 'red' : 'blue');
       return { shape: bitmap.width / bitmap.height, topRight: colourAt(3, 0), bottomLeft: colourAt(0, 3) };
     },
-    [file.toString('base64'), mediaType],
+    [url, mediaType],
   );
 }
 
@@ -34,10 +34,11 @@ test('stored photos and videos hold no position, and stay upright @media', async
 
   const stories = await storiesOf(server, person);
   expect(stories.map(({ durationSec }) => durationSec)).toEqual([null, 3, 3, 3]);
-  for (const { mediaKey, mediaType } of stories) {
+  for (const { mediaKey, mediaType, expiresAt } of stories) {
     const stored = readFileSync(pathOf(mediaKey));
     expect(stored.toString('latin1')).not.toMatch(/Exif|10\.1234|loci|location/i);
-    expect(await drawn(page, stored, mediaType)).toEqual({
+    const url = await server.media!.urlFor(mediaKey, expiresAt);
+    expect(await drawn(page, url, mediaType)).toEqual({
       shape: mediaType === 'photo' ? 1 : 9 / 16,
       topRight: 'red',
       bottomLeft: 'blue',

@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 
-import { isOwnMediaKey, MAX_MEDIA_BYTES, MEDIA_KINDS, PRIVATE_MEDIA_KINDS } from '@/domain/media/media';
+import { MAX_MEDIA_BYTES } from '@/domain/media/limits';
+import { isOwnMediaKey, MEDIA_KINDS, PRIVATE_MEDIA_KINDS } from '@/domain/media/media';
 import type { ServerMediaStore } from '@/functions/src/core/services';
 import type { MediaStore } from '@/lib/services/mediaStore';
 

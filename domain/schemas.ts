@@ -6,6 +6,9 @@ import { TOPICS } from './topics';
 /** A document id. The pattern keeps slashes and Firestore's reserved `__names__` out of paths. */
 export const idSchema = z.string().regex(/^[A-Za-z0-9][\w-]{0,299}$/, 'That is not a valid id.');
 
+/** An id made on a device. It has no underscore, so it can be part of a derived id. */
+export const plainIdSchema = z.string().regex(/^[A-Za-z0-9]{1,64}$/, 'That is not a valid id.');
+
 export const topicSchema = z.enum(TOPICS);
 
 /** A time in milliseconds that a Firestore timestamp can hold. */

@@ -1,3 +1,9 @@
+import { distinct } from '@/domain/collections';
+import type { Subject } from '@/domain/people/lens';
+import { hashtagsIn } from '@/domain/text/spans';
+import { MINUTE_MS } from '@/domain/time';
+import type { Topic } from '@/domain/topics';
+
 export type ReelStatus = 'processing' | 'ready' | 'failed' | 'hidden' | 'removed';
 
 /** `reels/{id}`. */
@@ -12,5 +18,32 @@ export interface Reel {
   likeCount: number;
   commentCount: number;
   status: ReelStatus;
+  createdAt: number;
+}
+
+export const REELS_PER_PAGE = 12;
+export const MAX_REEL_TAGS = 15;
+
+/** An upload that has neither finished nor failed by then was abandoned. */
+export const ABANDONED_AFTER_MS = 30 * MINUTE_MS;
+
+/** The chosen topics, then the caption's hashtags. */
+export function reelTags(caption: string, topics: readonly Topic[]): string[] {
+  return distinct([...topics, ...hashtagsIn(caption)]).slice(0, MAX_REEL_TAGS);
+}
+
+export function reelSubject({ authorId, caption, tags }: Reel): Subject {
+  return { authorId, text: [caption, ...tags].join(' #') };
+}
+
+/** `reelComments/{id}` once the server has admitted it; before that it has no `status`. */
+export interface ReelComment {
+  id: string;
+  reelId: string;
+  authorId: string;
+  /** Empty unless the comment is visible. */
+  text: string;
+  likeCount: number;
+  status: 'visible' | 'hidden' | 'removed';
   createdAt: number;
 }

@@ -39,3 +39,10 @@ export interface Block {
   blockedId: string;
   createdAt: number;
 }
+
+export interface Save {
+  id: string;
+  userId: string;
+  reelId: string;
+  createdAt: number;
+}

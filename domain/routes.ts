@@ -28,7 +28,7 @@ export const routes = {
   chatInfo: (id: string): string => `/chat/${id}/info`,
   newStory: '/story/new',
   stories: (authorId: string): string => `/story/${authorId}`,
-  newReel: '/reel/new',
+  newReel: (retry?: string): string => withQuery('/reel/new', { retry }),
   reel: (id: string): string => `/reel/${id}`,
   settings: '/settings',
   editProfile: '/settings/profile',

@@ -13,3 +13,9 @@ function withMillis(value: unknown): unknown {
 export function fromStored<Value>(snapshot: { id: string; data(): object | undefined }): Value {
   return withMillis({ ...snapshot.data(), id: snapshot.id }) as Value;
 }
+
+/** Back from milliseconds to the exact timestamp. The SDKs' own `fromMillis` can be a microsecond out, which breaks a cursor. */
+export function timestampParts(ms: number): [seconds: number, nanoseconds: number] {
+  const micros = Math.round(ms * 1000);
+  return [Math.floor(micros / 1e6), (micros % 1e6) * 1000];
+}

@@ -19,6 +19,7 @@ export const reelFormSchema = z.object({
 });
 export const startReelSchema = reelFormSchema.extend({
   id: plainIdSchema,
+  portrait: z.boolean(),
   durationSec: z.int().min(1).max(MAX_VIDEO_SEC.reel, `A Reel can be at most ${MAX_VIDEO_SEC.reel} seconds long.`),
 });
 export const finishReelSchema = byIdSchema.extend({ videoKey: z.string(), thumbKey: z.string() });

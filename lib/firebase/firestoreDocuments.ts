@@ -23,7 +23,7 @@ import {
 } from 'firebase/firestore';
 
 import { Refusal } from '@/domain/refusal';
-import { fromStored } from '@/domain/stored';
+import { fromStored, timestampParts } from '@/domain/stored';
 
 import type { Documents, Fields, QuerySpec, StoredTime } from './documents';
 import { keepListening } from './keepListening';
@@ -32,17 +32,12 @@ import { REQUEST_TIMEOUT_MS, withTimeout } from './timeout';
 // Without this, a listener is not told when a result from the cache is confirmed by the server.
 const WITH_METADATA = { includeMetadataChanges: true };
 
-function toTimestamp(ms: number): Timestamp {
-  const micros = Math.round(ms * 1000);
-  return new Timestamp(Math.floor(micros / 1e6), (micros % 1e6) * 1000);
-}
-
 function encode(value: unknown): unknown {
   if (typeof value !== 'object' || value === null) return value;
   if (Array.isArray(value)) return value.map(encode);
   if (!('storedTime' in value)) return encodeFields(value as Fields);
   const { storedTime } = value as StoredTime;
-  return storedTime === 'server' ? serverTimestamp() : toTimestamp(storedTime);
+  return storedTime === 'server' ? serverTimestamp() : new Timestamp(...timestampParts(storedTime));
 }
 
 function encodeFields(fields: Fields): Fields {

@@ -1,28 +1,16 @@
-import { FieldPath, type Firestore } from 'firebase-admin/firestore';
+import type { Firestore } from 'firebase-admin/firestore';
 
 import type { Bundle } from '@/domain/bundle';
 import type { Chirp } from '@/domain/chirps/chirp';
-import { chirpMarks } from '@/domain/chirps/marks';
-import { chunk, distinct, MAX_IN_VALUES } from '@/domain/collections';
-import { markId } from '@/domain/marks';
+import { distinct } from '@/domain/collections';
 import type { User } from '@/domain/people/user';
 import { readDocs } from '@/functions/src/core/documents';
 import type { ServerContext } from '@/functions/src/core/feature';
+import { readMarks } from '@/functions/src/core/marks';
 
-/** The viewer's likes and reposts of some Chirps. A query pays for the marks that exist; gets would pay for all. */
-export async function readChirpMarks(
-  db: Firestore,
-  viewerId: string,
-  chirpIds: string[],
-): Promise<Record<string, boolean>> {
-  const markIds = distinct(chirpIds).map((id) => markId(viewerId, id));
-  const answers = await Promise.all(
-    chunk(markIds, MAX_IN_VALUES).flatMap((ids) =>
-      ['likes', 'chirps'].map((name) => db.collection(name).where(FieldPath.documentId(), 'in', ids).get()),
-    ),
-  );
-  const existing = answers.flatMap(({ docs }) => docs.map(({ ref }) => ref.path));
-  return chirpMarks(viewerId, chirpIds, existing);
+/** The viewer's likes and reposts of some Chirps. */
+export function readChirpMarks(db: Firestore, viewerId: string, chirpIds: string[]): Promise<Record<string, boolean>> {
+  return readMarks(db, ['likes', 'chirps'], viewerId, chirpIds);
 }
 
 /** Adds what it takes to draw some Chirps: reposts' originals, the authors and the viewer's marks. */

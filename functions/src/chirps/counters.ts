@@ -1,5 +1,6 @@
 import { type ChirpDocument, isAdmitted } from '@/domain/chirps/submission';
 import { type Like, LIKE_TARGETS } from '@/domain/marks';
+import { likeDay } from '@/domain/reels/ranking';
 import type { Trigger } from '@/functions/src/core/feature';
 import { type Counter, syncTally } from '@/functions/src/core/tally';
 
@@ -21,8 +22,10 @@ export const countRepliesAndReposts: Trigger<ChirpDocument> = {
 export const countLikes: Trigger<Like> = {
   collection: 'likes',
   async run({ db }, { path }) {
-    await syncTally<Like>(db, path, ({ targetType, targetId }) => [
-      { path: `${LIKE_TARGETS[targetType]}/${targetId}`, field: 'likeCount' },
-    ]);
+    await syncTally<Like>(db, path, ({ targetType, targetId, createdAt }) => {
+      // Reels are ranked by their recent likes.
+      const fields = targetType === 'reel' ? ['likeCount', `likesByDay.${likeDay(createdAt)}`] : ['likeCount'];
+      return fields.map((field) => ({ path: `${LIKE_TARGETS[targetType]}/${targetId}`, field }));
+    });
   },
 };

@@ -7,7 +7,7 @@ import type { User } from '@/domain/people/user';
 import { fromStored } from '@/domain/stored';
 import { inPages } from '@/functions/src/core/documents';
 
-import { readChanges } from './changes';
+import { readChanges } from '@/functions/src/core/changes';
 import { lookUpOriginals, lookUpUsers } from './lookUp';
 import { emptyPool, holdAll, type Pool, takeChirp, takeNews, trim, WATCHED, type Watched } from './pool';
 import { dropUndoneReposts } from './undoneReposts';

@@ -7,7 +7,7 @@ import { deleteMatching } from '@/functions/src/core/documents';
 import type { ServerContext } from '@/functions/src/core/feature';
 
 import { catchUp, scanWindow } from './catchUp';
-import { LATE_COMMIT_MS } from './changes';
+import { LATE_COMMIT_MS } from '@/functions/src/core/changes';
 import { emptyPool, holdAll, MAX_POOL_BYTES, type Pool, type PooledNews, trim } from './pool';
 
 /** A document holds 1 MiB, and a commit 10 MiB. */

@@ -3,7 +3,7 @@ import { FEED_WINDOW_MS, rank, type Rankable, type Taste } from '@/domain/feed/r
 import type { NewsCluster } from '@/domain/news/news';
 import type { User } from '@/domain/people/user';
 
-import type { Bookmark } from './changes';
+import type { Bookmark } from '@/functions/src/core/changes';
 
 /** What an instance may spend on the pool, by `sizeOf`: about 50,000 items of the usual length. */
 export const MAX_POOL_BYTES = 64_000_000;

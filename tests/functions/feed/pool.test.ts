@@ -4,7 +4,7 @@ import { costOf } from '@/dev/bench/cost';
 import { HOUR_MS } from '@/domain/time';
 import { moderatedChirp } from '@/functions/src/chirps/withdrawal';
 import { touched } from '@/functions/src/core/tally';
-import { readChanges } from '@/functions/src/feed/changes';
+import { readChanges } from '@/functions/src/core/changes';
 import { loadPool, packPool } from '@/functions/src/feed/packedPool';
 
 import { feedWorld, FOLLOWING, FOR_YOU, idsIn, numbered } from './feedWorld';

@@ -22,6 +22,8 @@ export interface SheetAction {
   destructive?: boolean;
   href?: string;
   onPress?(): void;
+  /** For opening one of the system's sheets, which iOS can't do from a menu that is closing. The menu closes afterwards. */
+  whileOpen?(): Promise<unknown>;
 }
 
 let current: (SheetRequest & { key: number }) | null = null;
@@ -52,12 +54,13 @@ export function openMenu(title: string, actions: readonly (SheetAction | false |
   openSheet({
     title,
     render: (close) =>
-      rows.map(({ icon, title: rowTitle, destructive, href, onPress }) => (
+      rows.map(({ icon, title: rowTitle, destructive, href, onPress, whileOpen }) => (
         <Tap
           key={rowTitle}
           href={href}
           className="min-h-[52px] flex-row items-center gap-4 px-5 py-3 web:hover:bg-white/5"
           onPress={() => {
+            if (whileOpen) return void whileOpen().finally(close);
             close();
             onPress?.();
           }}

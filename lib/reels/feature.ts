@@ -1,3 +1,5 @@
 import type { AppFeature } from '@/lib/store/appFeature';
 
-export const reels: AppFeature = {};
+import { commentCourier } from './comments';
+
+export const reels: AppFeature = { couriers: { reelComment: commentCourier } };

@@ -1,12 +1,3 @@
-import type { ReactElement } from 'react';
+import { lazyScreen } from '@/components/shell/lazyScreen';
 
-import { Page } from '@/components/ui/Page';
-import { PageHeader } from '@/components/ui/PageHeader';
-
-export default function ReelsRoute(): ReactElement {
-  return (
-    <Page tab title="Reels">
-      <PageHeader tab title="Reels" />
-    </Page>
-  );
-}
+export default lazyScreen(async () => (await import('@/components/media/videoScreens')).ReelsScreen);

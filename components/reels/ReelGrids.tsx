@@ -1,0 +1,98 @@
+import { useIsFocused } from 'expo-router';
+import { type ReactElement, useEffect, useEffectEvent, useMemo } from 'react';
+import { View } from 'react-native';
+import { shallowEqual } from 'react-redux';
+
+import { PagedList } from '@/components/shell/PagedList';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Bone, Skeleton } from '@/components/ui/Skeleton';
+import type { ReelCursor } from '@/domain/reels/calls';
+import { routes } from '@/domain/routes';
+import { selectViewerId } from '@/lib/account/sessionSlice';
+import { reelsBy, savedReels, selectIsListed, selectIsSaved, selectIsWatchable } from '@/lib/reels/reels';
+import { useAppSelector } from '@/lib/store/hooks';
+import type { RootState } from '@/lib/store/store';
+import { type PageLoader, usePages } from '@/lib/store/usePages';
+
+import { ReelTile } from './ReelTile';
+
+/** Each column's padding, so that the outer edges meet the gutter and the three tiles are equally wide. */
+const COLUMNS = ['pl-4 pr-0', 'px-2', 'pl-0 pr-4'];
+
+const SKELETON = (
+  <Skeleton>
+    <View className="flex-row gap-2 px-4 py-1">
+      {COLUMNS.map((column) => (
+        <Bone key={column} className="aspect-[9/14] flex-1 rounded-xl" />
+      ))}
+    </View>
+  </Skeleton>
+);
+
+interface ReelGridProps {
+  loader: PageLoader<string, ReelCursor>;
+  shows(state: RootState, id: string): boolean;
+  header?: ReactElement;
+  empty: ReactElement;
+}
+
+function ReelGrid({ loader, shows, header, empty }: ReelGridProps): ReactElement {
+  const pages = usePages(loader);
+  const ids = useAppSelector((state) => pages.items.filter((id) => shows(state, id)), shallowEqual);
+
+  // Reels are posted and saved on other screens.
+  const focused = useIsFocused();
+  const catchUp = useEffectEvent(() => pages.activity === 'idle' && pages.refresh());
+  useEffect(() => void (focused && catchUp()), [focused]);
+
+  return (
+    <PagedList
+      pages={pages}
+      items={ids}
+      numColumns={COLUMNS.length}
+      keyExtractor={(id) => id}
+      renderItem={({ item, index }) => (
+        <View className={`py-1 ${COLUMNS[index % COLUMNS.length]}`}>
+          <ReelTile reelId={item} />
+        </View>
+      )}
+      ListHeaderComponent={header}
+      skeleton={SKELETON}
+      empty={empty}
+    />
+  );
+}
+
+export function AuthorReels({ userId, header }: { userId: string; header?: ReactElement }): ReactElement {
+  const own = useAppSelector(selectViewerId) === userId;
+  const empty = (
+    <EmptyState
+      icon="movie-open-outline"
+      title="No Reels yet"
+      message={own ? 'Show people what’s happening, in up to a minute.' : 'When they post one, it shows here.'}
+    >
+      {own && <Button small title="Post a Reel" href={routes.newReel()} />}
+    </EmptyState>
+  );
+  return (
+    <ReelGrid loader={useMemo(() => reelsBy(userId), [userId])} shows={selectIsListed} header={header} empty={empty} />
+  );
+}
+
+const isStillSaved = (state: RootState, id: string): boolean =>
+  selectIsWatchable(state, id) && selectIsSaved(state, id);
+
+export function SavedReels({ header }: { header?: ReactElement }): ReactElement {
+  const empty = (
+    <EmptyState
+      icon="bookmark-outline"
+      color="alert"
+      title="Save Reels to see them here"
+      message="Only you can see what you save."
+    >
+      <Button small title="Watch Reels" href={routes.reels} />
+    </EmptyState>
+  );
+  return <ReelGrid loader={savedReels} shows={isStillSaved} header={header} empty={empty} />;
+}

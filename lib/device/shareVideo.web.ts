@@ -1,0 +1,2 @@
+/** expo-sharing cannot share a file from a browser. */
+export const shareVideo = null;

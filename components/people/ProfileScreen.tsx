@@ -9,9 +9,9 @@ import type { User } from '@/domain/people/user';
 import { routes } from '@/domain/routes';
 import { selectViewer, selectViewerId } from '@/lib/account/sessionSlice';
 import { selectHasBlocked } from '@/lib/people/blocks';
-import { shareProfile } from '@/lib/people/shareProfile';
 import { useProfile } from '@/lib/people/useProfile';
 import { useAppDispatch, useAppSelector } from '@/lib/store/hooks';
+import { sharePath } from '@/lib/store/share';
 
 import { blockAction } from './personActions';
 import { ProfileContent } from './ProfileContent';
@@ -21,7 +21,7 @@ function HeaderActions({ user }: { user: User }): ReactElement {
   const dispatch = useAppDispatch();
   const own = useAppSelector(selectViewerId) === user.id;
   const hasBlocked = useAppSelector((state) => selectHasBlocked(state, user.id));
-  const share = (): void => void dispatch(shareProfile(user.handle));
+  const share = (): Promise<void> => dispatch(sharePath(routes.profile(user.handle)));
   if (own) {
     return (
       <>
@@ -33,7 +33,7 @@ function HeaderActions({ user }: { user: User }): ReactElement {
 
   const showMenu = (): void =>
     openMenu(`@${user.handle}`, [
-      { icon: 'share-variant-outline', title: 'Share profile', onPress: share },
+      { icon: 'share-variant-outline', title: 'Share profile', whileOpen: share },
       reportAction({ targetType: 'user', targetId: user.id }),
       !hasBlocked && blockAction(dispatch, user),
     ]);

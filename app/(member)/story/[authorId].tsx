@@ -3,9 +3,7 @@ import type { ReactElement } from 'react';
 
 import { lazyScreen } from '@/components/shell/lazyScreen';
 
-const StoryViewerScreen = lazyScreen(
-  async () => (await import('@/components/stories/StoryViewerScreen')).StoryViewerScreen,
-);
+const StoryViewerScreen = lazyScreen(async () => (await import('@/components/media/videoScreens')).StoryViewerScreen);
 
 export default function StoriesRoute(): ReactElement {
   const { authorId } = useLocalSearchParams<{ authorId: string }>();

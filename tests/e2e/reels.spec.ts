@@ -1,0 +1,135 @@
+import type { Page } from '@playwright/test';
+
+import { addReel } from '@/dev/harness/reels';
+
+import { expect, expectAccessible, test } from './fixtures';
+import { button, pickFromLibrary } from './storySteps';
+
+const current = (page: Page) => page.getByTestId('reel');
+const sourceOf = (page: Page) => current(page).locator('video').getAttribute('src');
+const playingSources = (page: Page) =>
+  page
+    .locator('video')
+    .evaluateAll((videos: HTMLVideoElement[]) =>
+      videos.filter((video) => !video.paused && video.currentTime > 0).map((video) => video.src),
+    );
+const expectOnlyCurrentPlays = async (page: Page) =>
+  expect.poll(() => playingSources(page)).toEqual([await sourceOf(page)]);
+
+async function turn(page: Page, how: () => Promise<void>) {
+  const before = await sourceOf(page);
+  await how();
+  await expect.poll(() => sourceOf(page)).not.toBe(before);
+  await expectOnlyCurrentPlays(page);
+}
+
+test('check 9: a 75 s video is rejected before any upload', async ({ member, open, server }) => {
+  const person = await member();
+  const page = await open(person, '/reels');
+  const uploads: string[] = [];
+  page.on(
+    'request',
+    (request) => request.method() !== 'GET' && request.url().includes('/media') && uploads.push(request.url()),
+  );
+  await page.getByRole('link', { name: 'Record a Reel' }).click();
+  await pickFromLibrary(page, 'checks/long-75s.mp4');
+
+  await expect(page.getByText('That video is 75 seconds long. The limit is 60 seconds')).toBeVisible();
+  await expect(button(page, 'Post Reel')).toBeDisabled();
+  expect(uploads).toEqual([]);
+  expect((await server.db.collection('reels').where('authorId', '==', person.id).get()).size).toBe(0);
+});
+
+test('a failed upload is retried with its caption, and then plays on another device @media', async ({
+  member,
+  open,
+}) => {
+  const [ada, bea] = await Promise.all([member(), member()]);
+  const page = await open(ada, '/reel/new');
+  await pickFromLibrary(page, 'clips/robot.mp4');
+  await page.getByLabel('Caption').fill('It waves #robots');
+  await page.getByRole('checkbox', { name: 'Technology' }).click();
+  await page.route('**/media/**', (route) => route.abort());
+  await button(page, 'Post Reel').click();
+  await expect(page.getByText('The upload didn’t finish.')).toBeVisible();
+  await page.unroute('**/media/**');
+
+  await page.goto('/profile');
+  await page.getByRole('tablist', { name: 'Posts' }).getByRole('tab', { name: 'Reels' }).click();
+  await page.getByRole('link', { name: 'Upload failed. Retry' }).click();
+  await expect(page.getByLabel('Caption')).toHaveValue('It waves #robots');
+  await pickFromLibrary(page, 'clips/robot.mp4');
+  await button(page, 'Retry upload').click();
+  await expect(current(page)).toContainText('It waves');
+
+  const other = await open(bea, page.url());
+  await expectOnlyCurrentPlays(other);
+  expect(await sourceOf(other)).toContain(`${ada.id}/reel/`);
+});
+
+test('keys, the wheel and a swipe turn the pages, up to "caught up" and a rewatch @media', async ({ member, open }) => {
+  const page = await open(await member(), '/reels');
+  await expectOnlyCurrentPlays(page);
+  const first = await sourceOf(page);
+  await turn(page, () => page.keyboard.press('ArrowDown'));
+  await page.mouse.move(180, 500);
+  await turn(page, () => page.mouse.wheel(0, 120));
+  await turn(page, async () => {
+    await page.mouse.down();
+    await page.mouse.move(180, 150, { steps: 6 });
+    await page.mouse.up();
+  });
+  await expect(page.locator('video')).toHaveCount(3);
+
+  await page.getByRole('tab', { name: 'Chats' }).click();
+  await expect.poll(() => playingSources(page)).toEqual([]);
+  await page.goto('/reels');
+  expect(await sourceOf(page)).not.toBe(first);
+
+  await expect(async () => {
+    await page.keyboard.press('ArrowDown');
+    await expect(page.getByText('You’re all caught up')).toBeVisible({ timeout: 100 });
+  }).toPass({ intervals: [0] });
+  await button(page, 'Watch again').click();
+  expect(await sourceOf(page)).toBe(first);
+});
+
+test('a Reel is liked by double tap, commented on, saved and followed @media @a11y', async ({
+  member,
+  open,
+  server,
+}) => {
+  const [ada, bea] = await Promise.all([member(), member()]);
+  const id = await addReel(server, ada.id, { caption: 'Slack water' });
+  const stored = async (field: string) => (await server.db.doc(`reels/${id}`).get()).get(field);
+  const page = await open(bea, `/reel/${id}`);
+  await expectOnlyCurrentPlays(page);
+  await page.mouse.dblclick(180, 350);
+  await expect(button(page, 'Unlike, 1 like')).toBeVisible();
+  await button(page, 'Save').click();
+  await button(page, `Follow @${ada.handle}`).click();
+  await page.mouse.click(180, 350);
+  await expect.poll(() => playingSources(page)).toEqual([]);
+  await expectAccessible(page);
+
+  await button(page, 'Comments, 0').click();
+  await page.getByLabel('Add a comment').fill('So calm');
+  await page.keyboard.press('Enter');
+  await expect.poll(() => Promise.all([stored('likeCount'), stored('commentCount')])).toEqual([1, 1]);
+  await button(page, 'Like comment, 0 likes').click();
+  await expect(button(page, 'Unlike comment, 1 like')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'More about this comment').click();
+  await button(page, 'Delete comment').click();
+  await expect(page.getByText('No comments yet')).toBeVisible();
+  await expect.poll(() => stored('commentCount')).toBe(0);
+
+  await page.goto('/profile');
+  await page.getByRole('tab', { name: 'Saved' }).click();
+  await expect(page.getByRole('link', { name: 'Reel: Slack water' })).toBeVisible();
+  await expectAccessible(page);
+  await page.goto('/reel/new');
+  await pickFromLibrary(page, 'clips/robot.mp4');
+  await expect(button(page, 'Post Reel')).toBeEnabled();
+  await expectAccessible(page);
+});

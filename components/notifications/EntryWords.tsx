@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { BADGE_LOOK } from '@/components/people/UserName';
 import { Age } from '@/components/shell/Age';
+import { Icon } from '@/components/ui/Icon';
 import { Txt } from '@/components/ui/Txt';
 import type { Chirp } from '@/domain/chirps/chirp';
 import { REASON_LABELS, type ReportReason } from '@/domain/moderation/report';
@@ -16,9 +18,13 @@ function useTargetChirp({ targetType, targetId }: Notification): Chirp | undefin
 }
 
 function Name({ userId }: { userId: string }): ReactElement {
+  const user = useUser(userId);
+  const badge = user?.badge && BADGE_LOOK[user.badge];
   return (
     <Txt variant="row" weight="strong">
-      {useUser(userId)?.displayName}
+      {user?.displayName}
+      {badge && '\u00A0'}
+      {badge && <Icon name={badge.icon} color={badge.color} size={13} />}
     </Txt>
   );
 }
@@ -52,7 +58,7 @@ export function EntrySentence({ entry, actorIds }: { entry: Notification; actorI
           {happening}
         </Txt>
       )}
-      <Age time={entry.createdAt} prefix={' ·\u00A0'} color="soft" />
+      <Age time={entry.createdAt} prefix={'\u00A0·\u00A0'} color="soft" />
     </Txt>
   );
 }

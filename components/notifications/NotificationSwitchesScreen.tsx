@@ -18,7 +18,7 @@ import { NOTIFICATION_LOOKS } from './looks';
 import { PushStatus } from './PushPermission';
 
 const WORDING: Record<NotificationSwitch, { title: string; detail: string }> = {
-  breaking: { title: 'Breaking news', detail: `In your interests. At most ${RATE_LIMITS.newsPush.max} pushes a day` },
+  breaking: { title: 'Breaking news', detail: `At most ${RATE_LIMITS.newsPush.max} pushes a day` },
   message: { title: 'Messages', detail: 'In chats you haven’t muted' },
   reply: { title: 'Replies', detail: 'And comments on your Reels' },
   mention: { title: 'Mentions', detail: 'When a Chirp names you' },
@@ -57,8 +57,8 @@ export function NotificationSwitchesScreen(): ReactElement {
           <Switches />
         </Card>
         <Txt variant="small" color="soft">
-          What you switch off is neither pushed nor listed, on any of your devices. You are always told when moderators
-          hide or restore something of yours.
+          Breaking news follows the interests in your profile. What you switch off is neither pushed nor listed, on any
+          of your devices. You are always told when moderators hide or restore something of yours.
         </Txt>
       </ScrollView>
     </Page>

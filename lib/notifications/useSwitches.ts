@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import type { NotificationSettings, NotificationSwitch } from '@/domain/notifications/kinds';
 import { selectViewerId } from '@/lib/account/sessionSlice';
-import { useAppDispatch } from '@/lib/store/hooks';
+import { useAppDispatch, useAppSelector } from '@/lib/store/hooks';
 import type { AppThunk, RootState } from '@/lib/store/store';
 import { attempt } from '@/lib/store/useAttempt';
 import { type Loaded, useLoad } from '@/lib/store/usePages';
@@ -13,9 +13,9 @@ const loadSettings: AppThunk<Promise<NotificationSettings>> = async (_dispatch, 
   (await documents.get<NotificationSettings>(settingsPath(getState()))) ?? {};
 
 const saveSettings =
-  (changes: NotificationSettings): AppThunk<Promise<void>> =>
-  (_dispatch, getState, { documents }) =>
-    documents.merge(settingsPath(getState()), changes);
+  (path: string, changes: NotificationSettings): AppThunk<Promise<void>> =>
+  (_dispatch, _getState, { documents }) =>
+    documents.merge(path, changes);
 
 interface Switches extends Loaded<NotificationSettings> {
   flip(name: NotificationSwitch, on: boolean): void;
@@ -32,11 +32,12 @@ let saving: Promise<unknown> = Promise.resolve();
 /** A switch moves at once, and moves back if the server could not be told. */
 export function useSwitches(): Switches {
   const dispatch = useAppDispatch();
+  const path = useAppSelector(settingsPath);
   const stored = useLoad(loadSettings);
   const [flips, setFlips] = useState<readonly Flip[]>([]);
 
   async function save(flip: Flip): Promise<void> {
-    const saved = await dispatch(attempt(saveSettings({ [flip.name]: flip.on })));
+    const saved = await dispatch(attempt(saveSettings(path, { [flip.name]: flip.on })));
     if (!saved) setFlips((earlier) => earlier.filter((each) => each !== flip));
   }
 

@@ -13,7 +13,7 @@ async function readByPerson<Doc>({ db }: ServerContext, collection: string, uids
   return new Map(docs.map((doc) => [doc.id, doc]));
 }
 
-/** Those of `userIds` who have an account, have the notice's switch on, and whose lens lets it through. */
+/** Those of `userIds` who can be reached, have the notice's switch on, and whose lens lets it through. */
 export async function willingRecipients(
   ctx: ServerContext,
   { type, actorId, subject }: Notice,
@@ -25,15 +25,15 @@ export async function willingRecipients(
     readByPerson<NotificationSettings>(ctx, 'notificationSettings', others),
     readByPerson<Circle>(ctx, 'circles', others),
   ]);
+  const switchName = NOTIFICATION_KINDS[type].switch;
   const now = ctx.clock.now();
 
   const willing = [...standings.keys()].filter((uid) => {
     const lens = createLens(uid, { ...EMPTY_CIRCLE, ...circles.get(uid) }, now);
-    return (
-      standings.get(uid)?.state !== 'deleted' &&
-      isSwitchedOn(settings.get(uid), NOTIFICATION_KINDS[type].switch) &&
-      lens({ authorId: actorId, ...subject })
-    );
+    const state = standings.get(uid)?.state;
+    // A suspended person can open nothing, and hears only what cannot be switched off.
+    const reachable = state === 'active' || (state === 'suspended' && switchName === null);
+    return reachable && isSwitchedOn(settings.get(uid), switchName) && lens({ authorId: actorId, ...subject });
   });
   if (!actorId) return willing;
 

@@ -3,8 +3,12 @@ import { build } from 'esbuild';
 import { fromRoot } from './paths';
 
 /** Builds the console as static files. Like the app, it has the environment's `EXPO_PUBLIC_` settings compiled in. */
-export async function buildConsole(entry: string, outputFolder: string): Promise<void> {
-  const settings = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
+export async function buildConsole(
+  entry: string,
+  outputFolder: string,
+  env: Record<string, string | undefined> = process.env,
+): Promise<void> {
+  const settings = Object.entries(env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
   await build({
     entryPoints: { console: fromRoot(entry), index: fromRoot('console', 'index.html') },
     outdir: outputFolder,

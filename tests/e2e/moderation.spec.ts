@@ -1,12 +1,13 @@
 import type { Page } from '@playwright/test';
 
-import { CONSOLE_URL } from '@/dev/addresses';
+import { CONSOLE_URL, FUNCTIONS_URL, PROJECT_ID, SIGN_IN_PROVIDER } from '@/dev/addresses';
 import { DESKTOP } from '@/dev/harness/browser';
 import { addChirp } from '@/dev/harness/chirps';
 import { addFollow } from '@/dev/harness/members';
 import { SAMPLE_MODERATOR } from '@/dev/seed/community';
 import { routes } from '@/domain/routes';
 import { changeStaffRole } from '@/functions/src/moderation/role';
+import { buildConsole } from '@/scripts/support/consoleBundle';
 
 import { expect, expectAccessible, test } from './fixtures';
 
@@ -88,6 +89,29 @@ test('staff give a badge and suspend, only while they have the role @people @a11
   await changeStaffRole(server, 'revoke', helper.handle);
   await page.getByRole('link', { name: 'Open reports' }).click();
   await expect(page.getByRole('alert')).toHaveText('Only staff can do this.');
+});
+
+test('the console’s release entry names a missing setting, and goes to the configured provider @people', async ({
+  page,
+}) => {
+  const folder = test.info().outputPath('console');
+  await page.route(`${CONSOLE_URL}/console.js`, (route) => route.fulfill({ path: `${folder}/console.js` }));
+  const settings = {
+    EXPO_PUBLIC_FIREBASE_API_KEY: 'key',
+    EXPO_PUBLIC_FIREBASE_PROJECT_ID: PROJECT_ID,
+    EXPO_PUBLIC_FUNCTIONS_URL: FUNCTIONS_URL,
+    EXPO_PUBLIC_OIDC_CLIENT_ID: SIGN_IN_PROVIDER.clientId,
+    EXPO_PUBLIC_OIDC_PROVIDER_ID: SIGN_IN_PROVIDER.providerId,
+  };
+  await buildConsole('console/index.ts', folder, settings);
+  await page.goto(CONSOLE_URL);
+  await expect(page.getByRole('alert')).toContainText('missing: EXPO_PUBLIC_OIDC_ISSUER.');
+
+  await buildConsole('console/index.ts', folder, { ...settings, EXPO_PUBLIC_OIDC_ISSUER: SIGN_IN_PROVIDER.issuer });
+  await page.reload();
+  await press(page, 'Sign in');
+  await press(page, 'Refuse this sign-in');
+  await expect(page.getByRole('alert')).toHaveText('The sign-in didn’t go through. Try again.');
 });
 
 test('deleting an account signs out every device, and leaves a placeholder @people', async ({

@@ -3,6 +3,7 @@ import { addChirp, addLike, addRepost, submitChirp } from '@/dev/harness/chirps'
 import { addBlock, addFollow } from '@/dev/harness/members';
 import { addReport } from '@/dev/harness/moderation';
 import { addBreakingCluster } from '@/dev/harness/notifications';
+import { addComment, addReel, addSave } from '@/dev/harness/reels';
 import type { World } from '@/dev/harness/world';
 import { changeStaffRole } from '@/functions/src/moderation/role';
 
@@ -71,6 +72,21 @@ async function stories({ db, media, call }: World) {
   }
 }
 
+async function reels({ ctx, call, settle }: World) {
+  const wordsOf = (uid: string) => (uid === LEAVER ? `#${PERSONAL}` : 'Waves');
+  for (const [authorId, viewerId] of [
+    [LEAVER, 'friend'],
+    ['friend', LEAVER],
+  ]) {
+    const id = await addReel(ctx, authorId, { caption: wordsOf(authorId) });
+    const commentId = await addComment(ctx, viewerId, id, wordsOf(viewerId));
+    await settle();
+    await Promise.all([addLike(ctx, viewerId, 'reel', id), addLike(ctx, authorId, 'comment', commentId)]);
+    await addSave(ctx, viewerId, id);
+    await call(viewerId, 'markReelSeen', { id });
+  }
+}
+
 async function notifications({ ctx, db, call }: World) {
   await call(LEAVER, 'registerDevice', { token: PERSONAL });
   await db.doc(`notificationSettings/${LEAVER}`).set({ repost: false });
@@ -87,7 +103,7 @@ async function moderation({ ctx, call, settle }: World) {
 
 /** Has one person use every feature. A feature that stores anything about a person adds its step here. */
 export async function liveAFullLife(world: World) {
-  for (const step of [account, people, chirps, chat, stories, notifications, moderation]) {
+  for (const step of [account, people, chirps, chat, stories, reels, notifications, moderation]) {
     await step(world);
     await world.settle();
   }

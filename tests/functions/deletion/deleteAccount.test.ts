@@ -16,6 +16,8 @@ const MAY_KEEP_THE_ID = {
   users: 'an empty profile named "Deleted user"',
   chirps: 'empty placeholders, on which other people’s replies hang',
   feedPool: 'copies of those two, while someone’s repost of one is in the feed’s window',
+  reels: 'empty placeholders, on which other people’s likes and comments are counted',
+  reelComments: 'the same',
   conversations: 'direct chats stay with the other person',
   'conversations/messages': 'delivered text stays with its recipients',
   cases: 'staff-only, until the case expires',
@@ -23,7 +25,10 @@ const MAY_KEEP_THE_ID = {
   auditLog: 'what staff did',
   'accounts/allowances': 'other people’s rate limits name what they followed, messaged or reported',
 };
-const MAY_KEEP_THEIR_WORDS = ['cases'];
+const MAY_KEEP_THEIR_WORDS = {
+  cases: 'the staff-only copy, until the case expires',
+  trendCounts: 'a hashtag, with a count of zero and no author, until its hour leaves the window',
+};
 
 const kindsHolding = (documents: FoundDocument[], word: string) =>
   distinct(documents.filter(({ text }) => text.includes(word)).map(({ kind }) => kind)).sort();
@@ -54,7 +59,7 @@ it('leaves nothing of a person who used every feature, but for what is listed', 
 
   const left = await everyDocument(world.db);
   expect(kindsHolding(left, LEAVER)).toEqual(Object.keys(MAY_KEEP_THE_ID).sort());
-  expect(kindsHolding(left, PERSONAL)).toEqual(MAY_KEEP_THEIR_WORDS);
+  expect(kindsHolding(left, PERSONAL)).toEqual(Object.keys(MAY_KEEP_THEIR_WORDS));
   expect(kindsHolding(left, 'goodbye')).toContain('conversations/messages');
   expect(distinct([...world.media.files.keys()].map((key) => key.split('/')[0]))).toEqual(['friend']);
   expect(await world.read('users/friend')).toMatchObject({ followerCount: 0, followingCount: 0 });

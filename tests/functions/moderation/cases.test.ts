@@ -4,7 +4,7 @@ import { seededRandom } from '@/dev/harness/random';
 import { PAGE_SIZE, RATE_LIMITS } from '@/domain/limits';
 import type { Decision } from '@/domain/moderation/case';
 import { REPORTS_KEPT_DAYS } from '@/domain/moderation/report';
-import type { ReportTargetType } from '@/domain/moderation/target';
+import { REPORT_TARGET_TYPES } from '@/domain/moderation/target';
 import { DAY_MS } from '@/domain/time';
 import { plugInFor } from '@/functions/src/moderation/plugIns';
 import { changeStaffRole } from '@/functions/src/moderation/role';
@@ -132,8 +132,7 @@ it('hides a profile’s name, bio and photo, and keeps the photo for its return'
 });
 
 it('drops reports of one’s own things, and of nothing, of every type', async () => {
-  const types = world.ctx.features.flatMap(({ moderated = {} }) => Object.keys(moderated) as ReportTargetType[]);
-  for (const targetType of types) {
+  for (const targetType of REPORT_TARGET_TYPES) {
     for (const targetId of ['nothing', 'no_thing', 'a_', 'a___b__'])
       await addReport(world.ctx, 'ben', { targetType, targetId });
   }

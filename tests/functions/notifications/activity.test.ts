@@ -1,10 +1,10 @@
 import { addChirp, addLike, addRepost, submitChirp } from '@/dev/harness/chirps';
 import { addBlock, addFollow } from '@/dev/harness/members';
 import { seededRandom } from '@/dev/harness/random';
+import { addComment, addReel } from '@/dev/harness/reels';
 import { followPath, likePath, repostPath } from '@/domain/marks';
 import { MAX_NOTIFIED_MARKS, type Notification } from '@/domain/notifications/notification';
 import { readQuery } from '@/functions/src/core/documents';
-import { announceComment, announceLike } from '@/functions/src/notifications/activity';
 import { notify } from '@/functions/src/notifications/notify';
 import { freshWorld } from '@/tests/support/world';
 
@@ -106,20 +106,15 @@ it('stops listing the likes and reposts of a Chirp that has very many', async ()
 });
 
 it('leads to the Reel from its likes, its comments and their likes', async () => {
-  await world.db.doc('reels/r1').set({ authorId: 'ada', status: 'ready' });
-  await world.db.doc('reelComments/k1').set({ authorId: 'ben', reelId: 'r1', text: 'Lovely', status: 'visible' });
-  await Promise.all([addLike(world.ctx, 'cat', 'reel', 'r1'), addLike(world.ctx, 'cat', 'comment', 'k1')]);
-  for (const [trigger, path] of [
-    [announceComment, 'reelComments/k1'],
-    [announceLike, 'likes/cat_r1'],
-    [announceLike, 'likes/cat_k1'],
-  ] as const) {
-    await trigger.run(world.ctx, { id: path.split('/')[1], path, before: null, after: await world.read<never>(path) });
-  }
-  expect(world.pushes.map(({ userId, body, path }) => `${userId}: ${body} ${path}`)).toEqual([
-    'ada: commented on your Reel /reel/r1',
-    'ada: liked your Reel /reel/r1',
-    'ben: liked your comment /reel/r1',
+  const reelId = await addReel(world.ctx, 'ada');
+  const commentId = await addComment(world.ctx, 'ben', reelId, 'Lovely');
+  await world.settle();
+  await Promise.all([addLike(world.ctx, 'cat', 'reel', reelId), addLike(world.ctx, 'cat', 'comment', commentId)]);
+  await world.settle();
+  expect(world.pushes.map(({ userId, body, path }) => `${userId}: ${body} ${path}`).sort()).toEqual([
+    `ada: commented on your Reel /reel/${reelId}`,
+    `ada: liked your Reel /reel/${reelId}`,
+    `ben: liked your comment /reel/${reelId}`,
   ]);
 });
 

@@ -47,6 +47,13 @@ export function SettingsScreen(): ReactElement {
           />
         </Group>
         <Group title="Safety">
+          <MenuRow
+            icon="volume-off"
+            color="mint"
+            title="Mutes"
+            detail="Words, hashtags, people and news sources"
+            href={routes.mutes}
+          />
           <MenuRow icon="account-cancel-outline" color="orange" title="Blocked accounts" href={routes.blocked} />
         </Group>
         <Group title="About">

@@ -1,8 +1,12 @@
-/** `circles/{uid}`: kept by the server from follows and blocks, so that one read answers both. Only its person reads it. */
+import type { Mute } from '@/domain/mutes/mute';
+
+/** `circles/{uid}`: kept by the server from follows, blocks and mutes, so that one read has them all. Only its person reads it. */
 export interface Circle {
   following: string[];
   /** Blocked in either direction. */
   blocked: string[];
+  /** By id; missing until the first. One that has ended can stay for a while. */
+  mutes?: Record<string, Mute>;
 }
 
 export const EMPTY_CIRCLE: Circle = { following: [], blocked: [] };

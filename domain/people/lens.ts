@@ -1,3 +1,6 @@
+import { createMuteFinder } from '@/domain/mutes/matching';
+import { isInForce } from '@/domain/mutes/mute';
+
 import type { Circle } from './circle';
 
 /** Whatever could reach a person in a list: who made it, what it says, and which outlets carry it. */
@@ -10,7 +13,16 @@ export interface Subject {
 /** Whether a subject may be shown to the viewer. Every list, on the server and in the app, filters through one. */
 export type Lens = (subject: Subject) => boolean;
 
-export function createLens(_viewerId: string, circle: Circle, _now: number): Lens {
-  const blocked = new Set(circle.blocked);
-  return ({ authorId }) => !(authorId && blocked.has(authorId));
+/** For what someone went looking for, which a block hides and a mute does not. */
+export function createBlocksLens({ blocked }: Pick<Circle, 'blocked'>): Lens {
+  const ids = new Set(blocked);
+  return ({ authorId }) => !(authorId && ids.has(authorId));
+}
+
+/** Rules out what is blocked or muted. */
+export function createLens(viewerId: string, circle: Circle, now: number): Lens {
+  const isUnblocked = createBlocksLens(circle);
+  const inForce = Object.values(circle.mutes ?? {}).filter((mute) => isInForce(mute, now));
+  const mutesOn = createMuteFinder(viewerId, inForce);
+  return (subject) => isUnblocked(subject) && mutesOn(subject).length === 0;
 }

@@ -6,7 +6,7 @@ import { foldText } from './fold';
 const MAX_TERM_LENGTH = 50;
 
 /** Scripts that put no space between words, or join endings on: Thai, Lao, Myanmar, Khmer, kana, Han and Hangul. */
-const UNSPACED =
+export const UNSPACED =
   /([\u0e00-\u0eff\u1000-\u109f\u1780-\u17ff\u3005-\u3007\u3040-\u30ff\u3400-\u9fff\uac00-\ud7a3\u{20000}-\u{323af}]+)/u;
 
 /** A word with any apostrophes or underscores inside it, a flag, or a pictograph. */
@@ -15,7 +15,7 @@ const TOKEN =
 const JOINERS = /['’ʼ_]+/;
 
 /** The full stops in "U.S." and the commas in "1,000". */
-const SILENT_PUNCTUATION = /(?<=\b[a-z])\.(?=[a-z]\b)|(?<=\d),(?=\d{3}\b)/g;
+export const SILENT_PUNCTUATION = /(?<=\b[a-z])\.(?=[a-z]\b)|(?<=\d),(?=\d{3}\b)/g;
 
 const BEFORE_INNER_CAPITAL = /(?<=\p{Ll})(?=\p{Lu})/u;
 const ENGLISH_ENDING = /(?<=^[a-z]{4,})(?:s|ed|ing)$/;

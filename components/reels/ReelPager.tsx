@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useEffect, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, {
   Easing,
@@ -18,6 +18,9 @@ const TURNS_AT = 0.2;
 const COAST_SECONDS = 0.2;
 const SETTLE = { duration: 240, easing: Easing.out(Easing.cubic) };
 
+// On web Reanimated inlines its styles, where `box-none` means nothing. There, children can undo `none` for themselves.
+const UNTOUCHABLE = { pointerEvents: Platform.OS === 'web' ? 'none' : 'box-none' } as const;
+
 interface SlotProps {
   at: number;
   position: SharedValue<number>;
@@ -26,7 +29,7 @@ interface SlotProps {
 
 function Slot({ at, position, children }: SlotProps): ReactElement {
   const slide = useAnimatedStyle(() => ({ transform: [{ translateY: `${(at - position.get()) * 100}%` }] }));
-  return <Animated.View style={[StyleSheet.absoluteFill, passThrough.self, slide]}>{children}</Animated.View>;
+  return <Animated.View style={[StyleSheet.absoluteFill, UNTOUCHABLE, slide]}>{children}</Animated.View>;
 }
 
 interface ReelPagerProps {

@@ -3,8 +3,7 @@ import { Platform, Pressable, View } from 'react-native';
 
 import { ChirpPreview } from '@/components/chirps/ChirpPreview';
 import { LinkedText } from '@/components/chirps/LinkedText';
-import { Button } from '@/components/ui/Button';
-import { routes } from '@/domain/routes';
+import { ReelPreview } from '@/components/reels/ReelPreview';
 import { classes } from '@/components/ui/classes';
 import { Txt } from '@/components/ui/Txt';
 import { summaryOf } from '@/domain/chat/wording';
@@ -73,7 +72,7 @@ export function Bubble({
         {kind === 'chirpShare' ? (
           <ChirpPreview chirpId={sharedId} />
         ) : (
-          <Button look="quiet" icon="play" title="Watch the Reel" href={routes.reel(sharedId)} />
+          <ReelPreview reelId={sharedId} />
         )}
         {/* The card takes its own touches, so its caption is what can be held. */}
         <Holdable whole onMenu={onMenu} className="min-h-8 flex-row flex-wrap items-center gap-x-2 px-2 py-1.5">

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { type ReactElement, useRef } from 'react';
+import { type TextInput, View } from 'react-native';
 
 import { chooseMedia } from '@/components/media/chooseMedia';
 import { IconButton } from '@/components/ui/IconButton';
@@ -23,6 +23,7 @@ export function ChatComposer({ chatId }: { chatId: string }): ReactElement {
   const dispatch = useAppDispatch();
   const [draft, saveDraft] = useSavedValue<string>(draftKey(chatId));
   const [voice, take] = useVoiceTake(chatId);
+  const box = useRef<TextInput>(null);
   const text = draft ?? '';
 
   function type(typed: string): void {
@@ -34,6 +35,8 @@ export function ChatComposer({ chatId }: { chatId: string }): ReactElement {
     if (!fitsLimit(text, MAX_CHARS.message)) return void dispatch(toastError('That message is too long to send.'));
     dispatch(sendMessage(chatId, { kind: 'text', text: tidyText(text) }));
     saveDraft(null);
+    // In a browser, pressing Send takes the focus and closes the keyboard.
+    box.current?.focus();
   }
 
   async function attach(): Promise<void> {
@@ -46,6 +49,7 @@ export function ChatComposer({ chatId }: { chatId: string }): ReactElement {
   return (
     <View>
       <ReplyBox
+        ref={box}
         label="Message"
         placeholder="Message"
         value={text}

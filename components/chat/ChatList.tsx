@@ -14,6 +14,7 @@ import { selectIsOnline } from '@/lib/store/deviceSlice';
 import { useAppDispatch, useAppSelector } from '@/lib/store/hooks';
 
 import { ChatRow } from './ChatRow';
+import { UNANCHORED } from './Choice';
 
 export function ChatList({ openId, onChoose }: { openId?: string; onChoose?(chatId: string): void }): ReactElement {
   const dispatch = useAppDispatch();
@@ -41,9 +42,9 @@ export function ChatList({ openId, onChoose }: { openId?: string; onChoose?(chat
         pages={pages}
         items={chatIds}
         extraData={openId}
-        // The list is live, and a chat that moves to the top must come into view.
+        // The list is live, so there is nothing to pull for.
         refreshControl={undefined}
-        maintainVisibleContentPosition={{ disabled: true }}
+        maintainVisibleContentPosition={UNANCHORED}
         keyExtractor={(chatId) => chatId}
         renderItem={({ item }) => <ChatRow chatId={item} selected={item === openId} onChoose={onChoose} />}
         empty={

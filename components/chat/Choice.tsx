@@ -15,6 +15,9 @@ import { ChatAvatar, ChatName } from './ChatIdentity';
 
 const AVATAR_SIZE = 44;
 
+/** For a list whose best rows arrive at the top, where they must come into view. */
+export const UNANCHORED = { disabled: true };
+
 interface ChoiceProps {
   checked: boolean;
   onPress(): void;

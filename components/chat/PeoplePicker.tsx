@@ -10,7 +10,7 @@ import { usePeopleChoices } from '@/lib/chat/usePeopleChoices';
 import { useAppDispatch, useAppSelector } from '@/lib/store/hooks';
 import { toastError } from '@/lib/store/toastsSlice';
 
-import { NobodyToChoose, PersonChoice, toggled } from './Choice';
+import { NobodyToChoose, PersonChoice, toggled, UNANCHORED } from './Choice';
 
 function ChosenChip({ userId, onPress }: { userId: string; onPress(): void }): ReactElement {
   const name = useAppSelector((state) => selectPersonName(state, userId));
@@ -61,6 +61,7 @@ export function PeoplePicker({ memberIds, chosen, onChange }: PeoplePickerProps)
       <PagedList
         pages={pages}
         items={pages.items.filter((userId) => !memberIds.includes(userId))}
+        maintainVisibleContentPosition={UNANCHORED}
         keyExtractor={(userId) => userId}
         renderItem={({ item }) => (
           <PersonChoice userId={item} checked={chosen.includes(item)} onPress={() => toggle(item)} />

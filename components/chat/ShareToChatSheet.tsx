@@ -13,7 +13,7 @@ import { usePeopleChoices } from '@/lib/chat/usePeopleChoices';
 import { useAppSelector } from '@/lib/store/hooks';
 import { useAttempt } from '@/lib/store/useAttempt';
 
-import { ChatChoice, NobodyToChoose, PersonChoice, toggled } from './Choice';
+import { ChatChoice, NobodyToChoose, PersonChoice, toggled, UNANCHORED } from './Choice';
 
 /** The viewer's chats, then people with whom they have none yet. */
 export function ShareToChatSheet({ body, onSent }: { body: MessageBody; onSent(): void }): ReactElement {
@@ -43,6 +43,7 @@ export function ShareToChatSheet({ body, onSent }: { body: MessageBody; onSent()
       <PagedList<{ chatId: string; userId?: string }>
         pages={people}
         items={[...chatIds.map((chatId) => ({ chatId })), ...newChats]}
+        maintainVisibleContentPosition={UNANCHORED}
         keyExtractor={({ chatId }) => chatId}
         renderItem={({ item: { chatId, userId } }) => {
           const choice = { checked: chosen.includes(chatId), onPress: () => setChosen(toggled(chosen, chatId)) };

@@ -69,11 +69,7 @@ export function Bubble({
   if (sharedId) {
     return (
       <View className={classes('max-w-full', kind === 'chirpShare' && 'w-[300px]')}>
-        {kind === 'chirpShare' ? (
-          <ChirpPreview chirpId={sharedId} />
-        ) : (
-          <ReelPreview reelId={sharedId} />
-        )}
+        {kind === 'chirpShare' ? <ChirpPreview chirpId={sharedId} /> : <ReelPreview reelId={sharedId} />}
         {/* The card takes its own touches, so its caption is what can be held. */}
         <Holdable whole onMenu={onMenu} className="min-h-8 flex-row flex-wrap items-center gap-x-2 px-2 py-1.5">
           <Txt variant="meta" color="faint">

@@ -12,6 +12,8 @@ export const TOPICS = [
 
 export type Topic = (typeof TOPICS)[number];
 
+export const MIN_INTERESTS = 3;
+
 export function topicLabel(topic: Topic): string {
   return topic.charAt(0).toUpperCase() + topic.slice(1);
 }

@@ -4,7 +4,8 @@ import { View } from 'react-native';
 
 import { TopicChips } from '@/components/chirps/TopicChips';
 import { Txt } from '@/components/ui/Txt';
-import { MIN_INTERESTS, type ProfileFields } from '@/domain/account/profile';
+import type { ProfileFields } from '@/domain/account/profile';
+import { MIN_INTERESTS } from '@/domain/topics';
 
 export function InterestsField({ control }: { control: Control<ProfileFields> }): ReactElement {
   const { value: chosen, onChange } = useController({ control, name: 'interests' }).field;

@@ -1,3 +1,4 @@
+import { MIN_INTERESTS } from '@/domain/topics';
 import { z } from 'zod';
 
 import { distinct } from '@/domain/collections';
@@ -5,8 +6,6 @@ import { MAX_CHARS } from '@/domain/limits';
 import { textSchema, topicSchema } from '@/domain/schemas';
 
 import { handleProblem, normalizeHandle } from './handle';
-
-export const MIN_INTERESTS = 3;
 
 export const handleSchema = z
   .string()
@@ -19,7 +18,9 @@ export const handleSchema = z
 /** The fields of Onboarding and Edit profile, for their forms and for the server. */
 export const profileSchema = z.object({
   handle: handleSchema,
-  displayName: textSchema(MAX_CHARS.displayName, 'Enter the name that people will see.').transform((name) => name.replace(/\s+/g, ' ')),
+  displayName: textSchema(MAX_CHARS.displayName, 'Enter the name that people will see.').transform((name) =>
+    name.replace(/\s+/g, ' '),
+  ),
   bio: textSchema(MAX_CHARS.bio),
   interests: z
     .array(topicSchema)

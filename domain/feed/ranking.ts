@@ -9,7 +9,7 @@ export const FEED_WINDOW_MS = 48 * HOUR_MS;
 export const HALF_LIFE_MS = 6 * HOUR_MS;
 export const INTEREST_BOOST = 1.5;
 export const FOLLOW_BOOST = 2;
-const LIKES_PER_REPOST = 2;
+export const LIKES_PER_REPOST = 2;
 
 /** What the ranking looks at. A Chirp is one as it stands. */
 export interface Rankable {
@@ -25,6 +25,15 @@ export interface Taste {
   following: ReadonlySet<string>;
 }
 
+/** What was true of an item and its viewer when it was ranked. Counts and tastes move on, so the explanation needs it. */
+export interface RankFacts extends Pick<Rankable, 'likeCount' | 'repostCount'> {
+  at: number;
+  ageMs: number;
+  /** Those of its topics that were among the viewer's interests. */
+  interests: Topic[];
+  followed: boolean;
+}
+
 /** Why an item stands where it does. A boost that does not apply is 1. */
 export interface RankFactors {
   recency: number;
@@ -33,14 +42,23 @@ export interface RankFactors {
   follow: number;
   /** The product of the four. */
   score: number;
+  facts: RankFacts;
 }
 
 export function rankFactors(item: Rankable, taste: Taste, now: number): RankFactors {
-  const recency = 0.5 ** (Math.max(0, now - item.createdAt) / HALF_LIFE_MS);
-  const engagement = 1 + Math.log(1 + item.likeCount + LIKES_PER_REPOST * item.repostCount);
-  const interest = item.topics.some((topic) => taste.interests.has(topic)) ? INTEREST_BOOST : 1;
-  const follow = item.authorId !== null && taste.following.has(item.authorId) ? FOLLOW_BOOST : 1;
-  return { recency, engagement, interest, follow, score: recency * engagement * interest * follow };
+  const facts: RankFacts = {
+    at: now,
+    ageMs: Math.max(0, now - item.createdAt),
+    likeCount: item.likeCount,
+    repostCount: item.repostCount,
+    interests: item.topics.filter((topic) => taste.interests.has(topic)),
+    followed: item.authorId !== null && taste.following.has(item.authorId),
+  };
+  const recency = 0.5 ** (facts.ageMs / HALF_LIFE_MS);
+  const engagement = 1 + Math.log(1 + facts.likeCount + LIKES_PER_REPOST * facts.repostCount);
+  const interest = facts.interests.length > 0 ? INTEREST_BOOST : 1;
+  const follow = facts.followed ? FOLLOW_BOOST : 1;
+  return { recency, engagement, interest, follow, score: recency * engagement * interest * follow, facts };
 }
 
 /** An event is one item, as recent as its newest article. It has no author, likes or reposts. */

@@ -17,6 +17,8 @@ export interface FeedRow {
   repostedById?: string;
   /** In For you: what it was ranked by. */
   factors?: RankFactors;
+  /** In For you: why it stands above its score's place. The viewer just posted it, or asked for what is new. */
+  onTop?: 'own' | 'new';
 }
 
 /** Two rows with one key are the same item, which a feed shows once. */

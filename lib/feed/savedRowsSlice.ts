@@ -15,8 +15,11 @@ type ListRows = PayloadAction<{ list: SavedList; rows: readonly FeedRow[] }>;
 const UNREAD: SavedRows = { rows: [], restored: false };
 const initialState: Record<SavedList, SavedRows> = { forYou: UNREAD, following: UNREAD, local: UNREAD };
 
+/** Once saved, a row sinks under later lists, so it is no longer on top for being new. */
+const atRest = ({ onTop, ...row }: FeedRow): FeedRow => (onTop === 'own' ? { ...row, onTop } : row);
+
 function latestOf(newer: readonly FeedRow[], older: readonly FeedRow[]): FeedRow[] {
-  return withoutRepeats([...newer, ...older]).slice(0, SAVED_ROWS);
+  return withoutRepeats([...newer, ...older.map(atRest)]).slice(0, SAVED_ROWS);
 }
 
 const savedRowsSlice = createSlice({

@@ -24,11 +24,12 @@ export interface Feed {
 }
 
 /** The viewer's new Chirps as rows, and a number that rises with each one posted. */
-function useOwnRows(): { own: FeedRow[]; posted: number } {
+function useOwnRows(section: FeedSection): { own: FeedRow[]; posted: number } {
   const ids = useAppSelector(selectOwnNewChirpIds);
   const [seen, setSeen] = useState({ ids, posted: 0 });
   if (ids !== seen.ids) setSeen({ ids, posted: seen.posted + ids.filter((id) => !seen.ids.includes(id)).length });
-  return { own: useMemo(() => ids.map((id) => ({ kind: 'chirp', id })), [ids]), posted: seen.posted };
+  const onTop = section === 'forYou' ? 'own' : undefined;
+  return { own: useMemo(() => ids.map((id) => ({ kind: 'chirp', id, onTop })), [ids, onTop]), posted: seen.posted };
 }
 
 /** Stays true while the first page is tried again, or the banner would blink and shift the list at every try. */
@@ -45,7 +46,7 @@ export function useFeed(section: FeedSection): Feed {
   const pages = useFeedPages(section);
   const arrivedSince = useNewCount(section, pages);
   const saved = useAppSelector((state) => selectSavedList(state, section));
-  const { own, posted } = useOwnRows();
+  const { own, posted } = useOwnRows(section);
   const [first] = pages.items;
 
   const [held, setHeld] = useState<{ section: FeedSection; rows: FeedRow[] }>();

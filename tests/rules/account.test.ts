@@ -1,6 +1,5 @@
 import { MAX_BYTES_PER_CHAR, MAX_CHARS } from '@/domain/limits';
-import { MIN_INTERESTS } from '@/domain/account/profile';
-import { TOPICS } from '@/domain/topics';
+import { TOPICS, MIN_INTERESTS } from '@/domain/topics';
 import { assertFails, assertSucceeds, rulesUnderTest, serverTimestamp } from '@/tests/support/rules';
 
 const rules = rulesUnderTest();

@@ -59,6 +59,7 @@ export function forYouStart(reading: Reading, newSince: number | undefined): For
 export function selectForYou(reading: Reading, from: ForYouCursor): Selection {
   const runningOut = from.partial && from.order.length - from.position <= PAGE_SIZE;
   const cursor = runningOut ? placeMore(reading, from) : from;
+  const leadingAsNew = from.position === 0 ? from.order.length : 0;
 
   const picks: Selection['picks'] = [];
   let { position } = cursor;
@@ -67,7 +68,8 @@ export function selectForYou(reading: Reading, from: ForYouCursor): Selection {
     position += 1;
     const item = itemWithKey(reading.pool, key);
     if (!item || !mayShow(reading, item)) continue;
-    picks.push({ item, row: { ...rowOf(item), factors: rankFactors(item, reading.taste, cursor.rankedAt) } });
+    const row: FeedRow = { ...rowOf(item), factors: rankFactors(item, reading.taste, cursor.rankedAt) };
+    picks.push({ item, row: position <= leadingAsNew ? { ...row, onTop: 'new' } : row });
   }
   const hasMore = cursor.partial || position < cursor.order.length;
   return { picks, next: hasMore ? { section: 'forYou', cursor: { ...cursor, position } } : null };

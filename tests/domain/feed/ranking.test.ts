@@ -23,6 +23,14 @@ test('the factors are the formula’s, and each boost applies once', () => {
     interest: 1.5,
     follow: 2,
     score: expect.closeTo(0.75 * engagement, 12),
+    facts: {
+      at: now,
+      ageMs: 12 * HOUR_MS,
+      likeCount: 3,
+      repostCount: 2,
+      interests: ['weather', 'science'],
+      followed: true,
+    },
   });
 });
 

@@ -1,3 +1,4 @@
+import { MuteGate } from '@/components/mutes/MuteGate';
 import { memo, type ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 
@@ -9,7 +10,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Txt } from '@/components/ui/Txt';
 import { isGroupEvent, type Message } from '@/domain/chat/message';
 import { selectViewerId } from '@/lib/account/sessionSlice';
-import { selectEventLine } from '@/lib/chat/preview';
+import { messageSubject, selectEventLine } from '@/lib/chat/preview';
 import type { ThreadRow, Unsent } from '@/lib/chat/thread';
 import { dayLabel } from '@/lib/chat/wording';
 import { useAppDispatch, useAppSelector } from '@/lib/store/hooks';
@@ -81,7 +82,9 @@ function Said({ message, unsent, startsRun, endsRun, inGroup, onView }: MessageR
       <View className={classes('flex-row items-end gap-2', own && 'justify-end')}>
         {showsSender && <View className="w-7">{endsRun && <UserAvatar userId={message.senderId} size={28} />}</View>}
         <View className="max-w-[80%] shrink">
-          <Bubble key={message.id} {...{ message, unsent, own, endsRun, onMenu }} onView={() => onView(message)} />
+          <MuteGate compact key={message.id} subject={messageSubject(message)}>
+            <Bubble {...{ message, unsent, own, endsRun, onMenu }} onView={() => onView(message)} />
+          </MuteGate>
           {/* A mouse and a keyboard have no long press. */}
           {ON_WEB && (
             <View

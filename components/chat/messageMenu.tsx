@@ -1,3 +1,4 @@
+import { muteAction } from '@/components/mutes/muteAction';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -25,7 +26,7 @@ import { attempt } from '@/lib/store/useAttempt';
 
 import { STAGES } from './MessageStamp';
 
-type Actions = (SheetAction | false | undefined)[];
+type Actions = (SheetAction | false | null | undefined)[];
 
 function Recipients({ message }: { message: Message }): ReactNode {
   const chat = useAppSelector((state) => selectChat(state, message.conversationId));
@@ -79,6 +80,7 @@ const recipientsActions =
   (dispatch, getState) => {
     const sender = selectUser(getState(), message.senderId);
     return [
+      sender && !sender.deleted && dispatch(muteAction({ authorId: sender.id })),
       // Deleting a message doesn't put it beyond a report.
       ['sent', 'deleted'].includes(message.status) &&
         reportAction({ targetType: 'message', targetId: messageKey(refOf(message)) }),

@@ -1,4 +1,9 @@
-import { type ReactElement, useMemo } from 'react';
+import { IconButton } from '@/components/ui/IconButton';
+import { openMenu } from '@/components/ui/sheets';
+import { useAppDispatch } from '@/lib/store/hooks';
+import { muteAction } from '@/components/mutes/muteAction';
+import { MuteGate } from '@/components/mutes/MuteGate';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
 
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
 import { RefreshButton } from '@/components/shell/RefreshButton';
@@ -15,7 +20,14 @@ import { TOPIC_LOOK } from '@/lib/theme/topicLook';
 
 import { ChirpList } from './ChirpList';
 
-function ChirpListPage({ title, icon, source }: { title: string; icon: IconName; source: ChirpSource }): ReactElement {
+interface TitledListProps {
+  title: string;
+  icon: IconName;
+  source: ChirpSource;
+  menu?: ReactNode;
+}
+
+function TitledList({ title, icon, source, menu }: TitledListProps): ReactElement {
   const list = useChirpList(source);
   const empty = (
     <EmptyState icon={icon} title="No Chirps yet" message={`Be the first to post about ${title}.`}>
@@ -23,24 +35,46 @@ function ChirpListPage({ title, icon, source }: { title: string; icon: IconName;
     </EmptyState>
   );
   return (
-    <Page title={title}>
+    <>
       <PageHeader title={title} subtitle="Newest first">
         <RefreshButton pages={list.pages} />
+        {menu}
       </PageHeader>
       <ChirpList {...list} empty={empty} />
-    </Page>
+    </>
   );
 }
 
 export function HashtagScreen({ typed }: { typed: string }): ReactElement {
   const [tag = ''] = hashtagsIn(`#${normalizeHashtag(typed)}`);
   const source = useMemo(() => byHashtag(tag), [tag]);
-  return tag ? <ChirpListPage title={`#${tag}`} icon="pound" source={source} /> : <NotFoundScreen />;
+  const dispatch = useAppDispatch();
+  if (!tag) return <NotFoundScreen />;
+
+  const title = `#${tag}`;
+  const showMenu = (): void => openMenu(title, [dispatch(muteAction({ text: title }))]);
+  const menu = <IconButton icon="dots-horizontal" label="More about this hashtag" onPress={showMenu} />;
+  return (
+    <Page title={title}>
+      <MuteGate
+        key={tag}
+        subject={{ text: title }}
+        title="You muted this hashtag"
+        header={<PageHeader title={title}>{menu}</PageHeader>}
+      >
+        <TitledList title={title} icon="pound" source={source} menu={menu} />
+      </MuteGate>
+    </Page>
+  );
 }
 
 export function TopicScreen({ typed }: { typed: string }): ReactElement {
   const topic = TOPICS.find((known) => known === typed.toLowerCase());
   const source = useMemo(() => topic && byTopic(topic), [topic]);
   if (!topic || !source) return <NotFoundScreen />;
-  return <ChirpListPage title={topicLabel(topic)} icon={TOPIC_LOOK[topic].icon} source={source} />;
+  return (
+    <Page title={topicLabel(topic)}>
+      <TitledList title={topicLabel(topic)} icon={TOPIC_LOOK[topic].icon} source={source} />
+    </Page>
+  );
 }

@@ -13,7 +13,7 @@ function wordsFor(chirp: Chirp | undefined, authorDeleted: boolean): string {
   return chirp?.status === 'hidden' ? 'Chirp hidden by moderators' : 'Chirp unavailable';
 }
 
-/** Stands in for a Chirp that is deleted, hidden, missing, or kept from the viewer by a block or a mute. */
+/** Stands in for a Chirp that is deleted, hidden, missing, or kept from the viewer by a block. */
 export function ChirpPlaceholder({ chirp }: { chirp: Chirp | undefined }): ReactElement {
   const author = useUser(chirp?.authorId ?? '');
   return (

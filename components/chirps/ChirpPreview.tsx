@@ -1,3 +1,6 @@
+import { chirpSubject } from '@/domain/chirps/subject';
+import { selectBlocksLens } from '@/lib/people/lens';
+import { MuteGate } from '@/components/mutes/MuteGate';
 import { memo, type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 
@@ -21,17 +24,19 @@ import { ChirpPlaceholder } from './ChirpPlaceholder';
 export const ChirpPreview = memo(function ChirpPreview({ chirpId }: { chirpId: string }): ReactElement {
   const { value: exists, error, retry } = useLoad(useMemo(() => loadChirp(chirpId), [chirpId]));
   const chirp = useAppSelector((state) => selectOriginalChirp(state, chirpId));
-  const allowed = useAppSelector((state) => selectMayShowChirp(state, chirpId));
+  const unblocked = useAppSelector((state) => selectMayShowChirp(state, chirpId, selectBlocksLens(state)));
 
-  if (chirp?.status === 'visible' && allowed) {
+  if (chirp?.status === 'visible' && unblocked) {
     return (
-      <Tap href={routes.chirp(chirp.id)} testID="chirp-preview" className={classes(CARD_FRAME, 'p-3')}>
-        <View className="mb-1.5 flex-row items-center gap-1.5">
-          <UserAvatar userId={chirp.authorId} size={22} />
-          <ChirpByline chirp={chirp} />
-        </View>
-        <ChirpBody chirp={chirp} size="preview" />
-      </Tap>
+      <MuteGate compact subject={chirpSubject(chirp)}>
+        <Tap href={routes.chirp(chirp.id)} testID="chirp-preview" className={classes(CARD_FRAME, 'p-3')}>
+          <View className="mb-1.5 flex-row items-center gap-1.5">
+            <UserAvatar userId={chirp.authorId} size={22} />
+            <ChirpByline chirp={chirp} />
+          </View>
+          <ChirpBody chirp={chirp} size="preview" />
+        </Tap>
+      </MuteGate>
     );
   }
   if (chirp || exists === false) return <ChirpPlaceholder chirp={chirp} />;

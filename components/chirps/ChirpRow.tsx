@@ -1,3 +1,6 @@
+import { chirpSubject } from '@/domain/chirps/subject';
+import { selectBlocksLens } from '@/lib/people/lens';
+import { MuteGate } from '@/components/mutes/MuteGate';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -73,7 +76,7 @@ export const ChirpRow = memo(function ChirpRow({
 }: ChirpRowProps): ReactElement | null {
   const chirp = useAppSelector((state) => selectOriginalChirp(state, chirpId));
   const listedAuthorId = useAppSelector((state) => selectChirp(state, chirpId)?.authorId);
-  const allowed = useAppSelector((state) => selectMayShowChirp(state, chirpId));
+  const unblocked = useAppSelector((state) => selectMayShowChirp(state, chirpId, selectBlocksLens(state)));
   if (!chirp) return null;
 
   const reposterId = chirp.id === chirpId ? repostedById : listedAuthorId;
@@ -92,8 +95,10 @@ export const ChirpRow = memo(function ChirpRow({
       />
       {reposterId ? <RepostedBy userId={reposterId} /> : null}
       {chirp.replyToId && !reposterId && !looks.inThread ? <ReplyingTo parentId={chirp.replyToId} /> : null}
-      {chirp.status === 'visible' && allowed ? (
-        <VisibleChirp chirp={chirp} {...looks} />
+      {chirp.status === 'visible' && unblocked ? (
+        <MuteGate compact subject={chirpSubject(chirp)} className="mx-4 my-2">
+          <VisibleChirp chirp={chirp} {...looks} />
+        </MuteGate>
       ) : (
         <View className={classes('px-4 pt-4', !joined && 'pb-4')} style={passThrough.all}>
           <ChirpPlaceholder chirp={chirp} />

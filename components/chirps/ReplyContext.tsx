@@ -1,3 +1,4 @@
+import { selectBlocksLens } from '@/lib/people/lens';
 import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 
@@ -16,7 +17,7 @@ import { ChirpPlaceholder } from './ChirpPlaceholder';
 export function ReplyContext({ parentId, onDetach }: { parentId: string; onDetach(): void }): ReactElement {
   const { value: exists } = useLoad(useMemo(() => loadChirp(parentId), [parentId]));
   const parent = useAppSelector((state) => selectShownChirp(state, parentId));
-  const shown = useAppSelector((state) => selectIsListedChirp(state, parentId));
+  const shown = useAppSelector((state) => selectIsListedChirp(state, parentId, selectBlocksLens(state)));
 
   if (!parent && exists === undefined) {
     return (

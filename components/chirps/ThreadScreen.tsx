@@ -1,3 +1,6 @@
+import { chirpSubject } from '@/domain/chirps/subject';
+import { selectBlocksLens } from '@/lib/people/lens';
+import { MuteGate } from '@/components/mutes/MuteGate';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useIsFocused } from 'expo-router';
 import { type ReactElement, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
@@ -26,7 +29,7 @@ const renderReply = ({ item }: { item: string }): ReactElement => <ChirpRow chir
 
 function Thread({ chirp }: { chirp: Chirp }): ReactElement {
   const { pages, ids } = useReplies(chirp.id);
-  const open = useAppSelector((state) => selectIsListedChirp(state, chirp.id));
+  const open = useAppSelector((state) => selectIsListedChirp(state, chirp.id, selectBlocksLens(state)));
   const inFront = useIsFocused();
 
   const list = useRef<FlashListRef<string>>(null);
@@ -72,7 +75,13 @@ export function ThreadScreen({ chirpId }: { chirpId: string }): ReactElement {
   const chirp = useAppSelector((state) => selectOriginalChirp(state, chirpId));
 
   function content(): ReactElement {
-    if (chirp) return <Thread key={chirp.id} chirp={chirp} />;
+    if (chirp) {
+      return (
+        <MuteGate key={chirp.id} subject={chirpSubject(chirp)}>
+          <Thread chirp={chirp} />
+        </MuteGate>
+      );
+    }
     if (error) return <LoadFailure message={error} onRetry={retry} />;
     if (exists === undefined) return <RowsSkeleton rows={3} />;
     return <EmptyState icon="feather" title="This Chirp doesn’t exist" message="Check the link, or go back." />;

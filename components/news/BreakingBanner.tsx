@@ -1,3 +1,4 @@
+import { useRetoldStory } from '@/lib/mutes/useRetoldStory';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -13,8 +14,8 @@ import { BreakingPill } from './BreakingPill';
 
 export function BreakingBanner(): ReactElement | null {
   const breaking = useBreakingStory();
-  if (!breaking) return null;
-  const { story, dismiss } = breaking;
+  const story = useRetoldStory(breaking?.story);
+  if (!breaking || !story) return null;
   return (
     <View
       role="status"
@@ -36,7 +37,7 @@ export function BreakingBanner(): ReactElement | null {
           {story.title}
         </Txt>
       </Tap>
-      <IconButton icon="close" label="Dismiss breaking news" color="soft" size={20} onPress={dismiss} />
+      <IconButton icon="close" label="Dismiss breaking news" color="soft" size={20} onPress={breaking.dismiss} />
     </View>
   );
 }

@@ -1,3 +1,6 @@
+import type { AppDispatch } from '@/lib/store/store';
+import { useRetoldStory } from '@/lib/mutes/useRetoldStory';
+import { muteAction } from '@/components/mutes/muteAction';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -9,7 +12,7 @@ import { Txt } from '@/components/ui/Txt';
 import type { NewsCluster } from '@/domain/news/news';
 import { routes } from '@/domain/routes';
 import { selectCluster } from '@/lib/store/entities';
-import { useAppSelector } from '@/lib/store/hooks';
+import { useAppDispatch, useAppSelector } from '@/lib/store/hooks';
 import { TOPIC_LOOK } from '@/lib/theme/topicLook';
 
 import { NewsFacts } from './NewsFacts';
@@ -26,11 +29,12 @@ interface NewsCardProps {
   testID?: string;
 }
 
-function openNewsMenu(cluster: NewsCluster, extras: readonly SheetAction[]): void {
+function openNewsMenu(dispatch: AppDispatch, cluster: NewsCluster, extras: readonly SheetAction[]): void {
   openMenu('News', [
     { icon: 'open-in-new', title: 'Open source', href: cluster.url },
     { icon: 'feather', title: 'Chirp about this', href: routes.compose({ news: cluster.leadItemId }) },
     ...extras,
+    dispatch(muteAction({ publishers: [cluster.domain] })),
   ]);
 }
 
@@ -41,7 +45,8 @@ export const NewsCard = memo(function NewsCard({
   menuExtras = [],
   testID,
 }: NewsCardProps): ReactElement | null {
-  const cluster = useAppSelector((state) => selectCluster(state, clusterId));
+  const dispatch = useAppDispatch();
+  const cluster = useRetoldStory(useAppSelector((state) => selectCluster(state, clusterId)));
   if (!cluster) return null;
   const [topic] = cluster.topics;
   return (
@@ -65,7 +70,7 @@ export const NewsCard = memo(function NewsCard({
         color="faint"
         size={20}
         className="absolute right-1 top-0"
-        onPress={() => openNewsMenu(cluster, menuExtras)}
+        onPress={() => openNewsMenu(dispatch, cluster, menuExtras)}
       />
     </View>
   );

@@ -1,3 +1,4 @@
+import { selectLens } from '@/lib/people/lens';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -23,6 +24,7 @@ interface PersonRowProps extends Pick<TapProps, 'onPress' | 'role' | 'aria-check
 export const PersonRow = memo(function PersonRow({ userId, end, ...tap }: PersonRowProps): ReactElement {
   const user = useUser(userId);
   const followers = useAppSelector((state) => selectFollowerCount(state, userId));
+  const bioPasses = useAppSelector((state) => selectLens(state)({ authorId: userId, text: user?.bio }));
   const present = user?.deleted ? undefined : user;
   const offersFollow = end === undefined && !tap.onPress;
   return (
@@ -42,7 +44,7 @@ export const PersonRow = memo(function PersonRow({ userId, end, ...tap }: Person
               {offersFollow && ` · ${counted(followers, 'follower')}`}
             </Txt>
           )}
-          {offersFollow && present?.bio ? (
+          {offersFollow && bioPasses && present?.bio ? (
             <Txt variant="small" numberOfLines={2} directionOf={present.bio} className="mt-1">
               {present.bio}
             </Txt>

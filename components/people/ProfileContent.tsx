@@ -1,3 +1,4 @@
+import { MuteGate } from '@/components/mutes/MuteGate';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
@@ -30,6 +31,13 @@ export function ProfileContent({ user }: { user: User }): ReactElement {
     </View>
   );
   if (tab === 'saved') return <SavedReels header={header} />;
-  if (tab === 'reels') return <AuthorReels userId={user.id} header={header} />;
-  return <AuthorChirps userId={user.id} replies={tab === 'replies'} header={header} />;
+  return (
+    <MuteGate subject={{ authorId: user.id }} title={`You muted @${user.handle}`} header={header}>
+      {tab === 'reels' ? (
+        <AuthorReels userId={user.id} header={header} />
+      ) : (
+        <AuthorChirps userId={user.id} replies={tab === 'replies'} header={header} />
+      )}
+    </MuteGate>
+  );
 }

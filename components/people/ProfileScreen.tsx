@@ -1,3 +1,4 @@
+import { muteAction } from '@/components/mutes/muteAction';
 import type { ReactElement } from 'react';
 
 import { reportAction } from '@/components/moderation/reportAction';
@@ -34,6 +35,7 @@ function HeaderActions({ user }: { user: User }): ReactElement {
   const showMenu = (): void =>
     openMenu(`@${user.handle}`, [
       { icon: 'share-variant-outline', title: 'Share profile', whileOpen: share },
+      !hasBlocked && dispatch(muteAction({ authorId: user.id })),
       reportAction({ targetType: 'user', targetId: user.id }),
       !hasBlocked && blockAction(dispatch, user),
     ]);

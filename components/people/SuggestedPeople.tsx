@@ -1,3 +1,4 @@
+import { selectLens } from '@/lib/people/lens';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
@@ -8,7 +9,7 @@ import { Tap } from '@/components/ui/Tap';
 import { Txt } from '@/components/ui/Txt';
 import { routes } from '@/domain/routes';
 import { selectViewer } from '@/lib/account/sessionSlice';
-import { loadSuggestions, useUnblocked } from '@/lib/people/lists';
+import { loadSuggestions } from '@/lib/people/lists';
 import { useUser } from '@/lib/people/users';
 import { useAppSelector } from '@/lib/store/hooks';
 import { useLoad } from '@/lib/store/usePages';
@@ -41,7 +42,8 @@ function Suggestion({ userId }: { userId: string }): ReactElement | null {
 /** A rail of accounts that share the viewer's interests. It is an extra, so it leaves no trace when there are none. */
 export function SuggestedPeople(): ReactElement | null {
   const { value, error } = useLoad(loadSuggestions);
-  const ids = useUnblocked(value);
+  const lens = useAppSelector(selectLens);
+  const ids = value?.filter((authorId) => lens({ authorId })) ?? [];
   if (ids.length === 0 && (value || error)) return null;
   return (
     <View className="gap-3 py-3">

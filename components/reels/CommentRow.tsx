@@ -1,3 +1,4 @@
+import { muteAction } from '@/components/mutes/muteAction';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -63,6 +64,7 @@ const openCommentMenu =
         destructive: true,
         onPress: thenBack(() => dispatch(attempt(deleteComment(comment), 'Comment deleted'))),
       },
+      dispatch(muteAction(comment)),
       other && reportAction({ targetType: 'comment', targetId: comment.id }),
       other && blockAction(dispatch, other),
     ]);

@@ -1,3 +1,5 @@
+import { reelSubject } from '@/domain/reels/reel';
+import { MuteGate } from '@/components/mutes/MuteGate';
 import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 
@@ -19,10 +21,12 @@ export function ReelPreview({ reelId }: { reelId: string }): ReactElement {
   const reel = useAppSelector((state) => (selectIsWatchable(state, reelId) ? selectReel(state, reelId) : undefined));
   if (reel) {
     return (
-      <View className="w-40 gap-1.5">
-        <ReelTile reelId={reelId} />
-        <UserName userId={reel.authorId} variant="small" />
-      </View>
+      <MuteGate compact subject={reelSubject(reel)}>
+        <View className="w-40 gap-1.5">
+          <ReelTile reelId={reelId} />
+          <UserName userId={reel.authorId} variant="small" />
+        </View>
+      </MuteGate>
     );
   }
   if (value !== undefined)

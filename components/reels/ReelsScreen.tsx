@@ -1,3 +1,6 @@
+import { selectReel } from '@/lib/store/entities';
+import { reelSubject } from '@/domain/reels/reel';
+import { MuteGate } from '@/components/mutes/MuteGate';
 import { type ReactElement, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -115,23 +118,33 @@ export function ReelsScreen({ reelId }: { reelId?: string }): ReactElement {
       [reelId, rewatches],
     ),
   );
+  const linked = useAppSelector((state) => selectReel(state, reelId ?? ''));
   const firstSource = reelId ? 'link' : 'recommended';
   return (
     <Page title="Reels" column="full" edgeToEdge>
-      <ReelsPlayer
-        key={rewatches}
-        pages={pages}
-        linkedId={reelId}
-        bottomInset={reelId ? bottom : 0}
-        topBar={<TopBar tab={!reelId} />}
-        end={
-          <LastPage
-            pages={pages}
-            source={rewatches > 0 ? 'rewatch' : firstSource}
-            onRewatch={() => setRewatches(rewatches + 1)}
-          />
+      <MuteGate
+        subject={linked ? reelSubject(linked) : {}}
+        header={
+          <View className="h-56">
+            <TopBar tab={false} />
+          </View>
         }
-      />
+      >
+        <ReelsPlayer
+          key={rewatches}
+          pages={pages}
+          linkedId={reelId}
+          bottomInset={reelId ? bottom : 0}
+          topBar={<TopBar tab={!reelId} />}
+          end={
+            <LastPage
+              pages={pages}
+              source={rewatches > 0 ? 'rewatch' : firstSource}
+              onRewatch={() => setRewatches(rewatches + 1)}
+            />
+          }
+        />
+      </MuteGate>
     </Page>
   );
 }

@@ -1,8 +1,9 @@
+import { muteAction } from '@/components/mutes/muteAction';
 import { openShareToChat } from '@/components/chat/openShareToChat';
 import { reportAction } from '@/components/moderation/reportAction';
 import { blockAction } from '@/components/people/personActions';
 import { askToConfirm, openMenu, type SheetAction } from '@/components/ui/sheets';
-import type { Reel } from '@/domain/reels/reel';
+import { type Reel, reelSubject } from '@/domain/reels/reel';
 import { routes } from '@/domain/routes';
 import { selectViewerId } from '@/lib/account/sessionSlice';
 import { shareVideo } from '@/lib/device/shareVideo';
@@ -26,12 +27,14 @@ export const askToDeleteReel =
   };
 
 export const openReelMenu =
-  ({ id, authorId }: Reel, playback: SheetAction): AppThunk =>
+  (reel: Reel, playback: SheetAction): AppThunk =>
   (dispatch, getState) => {
+    const { id, authorId } = reel;
     const own = authorId === selectViewerId(getState());
     const other = own ? undefined : selectUser(getState(), authorId);
     openMenu('Reel', [
       playback,
+      dispatch(muteAction(reelSubject(reel))),
       own
         ? {
             icon: 'trash-can-outline',

@@ -1,3 +1,5 @@
+import { Button } from '@/components/ui/Button';
+import { routes } from '@/domain/routes';
 import type { ComponentType, ReactElement } from 'react';
 import { shallowEqual } from 'react-redux';
 
@@ -54,8 +56,11 @@ function FoundNews({ query, empty }: ResultsProps): ReactElement {
 
 function FoundHashtags({ query, empty }: ResultsProps): ReactElement {
   const pages = useSearch(HASHTAG_FINDER, query);
+  const lens = useAppSelector(selectLens);
   // A tag whose count falls between two pages is on both.
-  const items = [...new Map(pages.items.map((item) => [item.tag, item])).values()];
+  const items = [...new Map(pages.items.map((item) => [item.tag, item])).values()].filter(({ tag }) =>
+    lens({ text: `#${tag}` }),
+  );
   return (
     <PagedList pages={pages} items={items} keyExtractor={({ tag }) => tag} renderItem={renderHashtag} empty={empty} />
   );
@@ -72,6 +77,17 @@ export const RESULT_TABS: Record<SearchTab, { title: string; advice: string; Fou
   hashtags: { title: 'Hashtags', advice: 'No Chirp has a hashtag that starts like that.', Found: FoundHashtags },
 };
 
+const MUTED_QUERY = (
+  <EmptyState
+    icon="volume-off"
+    color="soft"
+    title="You muted this"
+    message="Your search has a word or hashtag that you muted, so its results are left out."
+  >
+    <Button small look="quiet" title="Your mutes" href={routes.mutes} />
+  </EmptyState>
+);
+
 export function SearchResults({ query, tab }: { query: string; tab: SearchTab }): ReactElement {
   const { title, advice, Found } = RESULT_TABS[tab];
   const empty = useAppSelector(selectIsOnline) ? (
@@ -84,5 +100,7 @@ export function SearchResults({ query, tab }: { query: string; tab: SearchTab })
       message="You’re offline. This will search everything when you’re connected again."
     />
   );
-  return <Found key={query} query={query} empty={empty} />;
+  // People are found whatever is muted. In the other tabs, paging would go through every match and show none.
+  const muted = useAppSelector((state) => tab !== 'people' && !selectLens(state)({ text: query }));
+  return muted ? MUTED_QUERY : <Found key={query} query={query} empty={empty} />;
 }

@@ -1,3 +1,4 @@
+import { muteAction } from '@/components/mutes/muteAction';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -63,6 +64,7 @@ function FollowerFooter({ story: { id, authorId, expiresAt } }: { story: ServedS
   function openOptions(): void {
     openMenu('Story', [
       author && { icon: 'account-outline', title: 'View profile', href: routes.profile(author.handle) },
+      author && dispatch(muteAction({ authorId: author.id })),
       reportAction({ targetType: 'story', targetId: id }),
       author && blockAction(dispatch, author),
     ]);

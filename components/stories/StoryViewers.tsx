@@ -8,7 +8,7 @@ import { closeSheet } from '@/components/ui/sheets';
 import { routes } from '@/domain/routes';
 import type { StoryView } from '@/domain/stories/story';
 import { goTo } from '@/lib/device/navigation';
-import { selectLens } from '@/lib/people/lens';
+import { selectBlocksLens } from '@/lib/people/lens';
 import { useUser } from '@/lib/people/users';
 import { useAppSelector } from '@/lib/store/hooks';
 import { usePages } from '@/lib/store/usePages';
@@ -26,7 +26,7 @@ function ViewerRow({ view: { viewerId, viewedAt } }: { view: StoryView }): React
 
 export function StoryViewers({ storyId }: { storyId: string }): ReactElement {
   const pages = usePages(useMemo(() => viewsLoader(storyId), [storyId]));
-  const lens = useAppSelector(selectLens);
+  const lens = useAppSelector(selectBlocksLens);
   return (
     <PagedList
       pages={pages}

@@ -1,4 +1,4 @@
-import { summaryOf } from '@/domain/chat/wording';
+import { selectLens } from '@/lib/people/lens';
 import { routes } from '@/domain/routes';
 import type { Stop } from '@/lib/firebase/documents';
 import { badgesChanged } from '@/lib/store/badgesSlice';
@@ -8,7 +8,7 @@ import { toast } from '@/lib/store/toastsSlice';
 
 import { selectChatsState } from './chatsSlice';
 import { selectIsMuted, selectPersonName, selectUnread, selectUnreadTotal } from './selectors';
-import { oneLine } from './wording';
+import { selectGist } from './preview';
 
 export const keepBadge =
   (): AppThunk<Stop> =>
@@ -21,7 +21,7 @@ export const keepBadge =
     return subscribe(update);
   };
 
-/** Shows a toast for each message that arrives while the app is open, unless its chat is open or muted. */
+/** Shows a toast for each message that arrives while the app is open, unless its chat is open, or it or its sender is muted. */
 export const announceArrivals =
   (): AppThunk<Stop> =>
   (dispatch, getState, { subscribe }) => {
@@ -42,7 +42,8 @@ export const announceArrivals =
         if (!sender || Math.floor(message.createdAt) <= (announcedTo.get(id) ?? newestAtLaunch)) continue;
         announcedTo.set(id, message.createdAt);
         if (id === openId || selectIsMuted(state, id) || !selectIsForeground(state)) continue;
-        dispatch(toast(`${sender}${name ? ` in ${name}` : ''}: ${oneLine(summaryOf(message))}`, routes.chat(id)));
+        if (!selectLens(state)({ authorId: message.senderId })) continue;
+        dispatch(toast(`${sender}${name ? ` in ${name}` : ''}: ${selectGist(state, message)}`, routes.chat(id)));
       }
     });
   };

@@ -10,7 +10,7 @@ import { selectIsMarked } from '@/lib/marks/marks';
 import { isOfKind, type OutboxEntry } from '@/lib/outbox/entry';
 import { selectOutbox } from '@/lib/outbox/outboxSlice';
 import { selectIsBlocked } from '@/lib/people/blocks';
-import { selectLens } from '@/lib/people/lens';
+import { selectBlocksLens } from '@/lib/people/lens';
 import { selectIsForeground } from '@/lib/store/deviceSlice';
 import { selectUser } from '@/lib/store/entities';
 import type { RootState } from '@/lib/store/store';
@@ -26,7 +26,7 @@ export const selectMessages: OfChat<Message[]> = createSelector(
   [
     (state: RootState, id: string) => selectChat(state, id)?.history,
     (state: RootState, id: string) => selectConversation(state, id)?.type,
-    (state: RootState) => selectLens(state),
+    (state: RootState) => selectBlocksLens(state),
   ],
   (history, type, lens) =>
     (history?.messages ?? []).filter(

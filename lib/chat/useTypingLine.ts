@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 
 import { typingLine } from '@/domain/chat/wording';
-import { selectLens } from '@/lib/people/lens';
+import { selectBlocksLens } from '@/lib/people/lens';
 import { selectIsForeground, selectIsOnline } from '@/lib/store/deviceSlice';
 import { useAppSelector, useWatch } from '@/lib/store/hooks';
 
@@ -20,7 +20,9 @@ export function useTypingLine(chatId: string): string {
   return useAppSelector((state) => {
     const hasSinceSent = ({ id, at }: TypingSignal): boolean =>
       selectMessages(state, chatId).some(({ senderId, createdAt }) => senderId === id && createdAt >= at);
-    const typists = signals.filter((signal) => selectLens(state)({ authorId: signal.id }) && !hasSinceSent(signal));
+    const typists = signals.filter(
+      (signal) => selectBlocksLens(state)({ authorId: signal.id }) && !hasSinceSent(signal),
+    );
     return typingLine(typists.map(({ id }) => selectPersonName(state, id) || 'Someone'));
   });
 }

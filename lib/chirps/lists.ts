@@ -1,3 +1,4 @@
+import { useLens } from '@/lib/mutes/useLens';
 import { useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
 
@@ -72,11 +73,12 @@ export function useChirpList(source: ChirpSource): { pages: Pages<string>; ids: 
   const pages = usePages(
     useMemo(() => chirpPages([...source.where, ['status', '==', 'visible']], 'desc', source.pageSize), [source]),
   );
+  const lens = useLens();
   const ids = useAppSelector((state) => {
     const own = selectOwnRecentChirps(state).filter(
       (chirp) => source.holds(chirp) && isAhead(state, chirp, pages.items),
     );
-    return distinct([...own.map(({ id }) => id), ...pages.items]).filter((id) => selectIsListedChirp(state, id));
+    return distinct([...own.map(({ id }) => id), ...pages.items]).filter((id) => selectIsListedChirp(state, id, lens));
   }, shallowEqual);
   return { pages, ids };
 }

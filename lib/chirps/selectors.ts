@@ -58,8 +58,7 @@ function selectWithOriginal(state: RootState, id: string): Chirp[] {
 }
 
 /** Whether the lens lets a Chirp through, and for a repost also its original. */
-export function selectMayShowChirp(state: RootState, id: string): boolean {
-  const lens = selectLens(state);
+export function selectMayShowChirp(state: RootState, id: string, lens = selectLens(state)): boolean {
   return selectWithOriginal(state, id).every((chirp) => lens(chirpSubject(chirp)));
 }
 
@@ -70,9 +69,9 @@ function selectIsUndoneRepost(state: RootState, { authorId, repostOfId }: Chirp)
 }
 
 /** Whether a list other than a thread keeps a row. A repost of a deleted Chirp stays, and shows the placeholder. */
-export function selectIsListedChirp(state: RootState, id: string): boolean {
+export function selectIsListedChirp(state: RootState, id: string, lens = selectLens(state)): boolean {
   const chirp = selectShownChirp(state, id);
-  return chirp?.status === 'visible' && !selectIsUndoneRepost(state, chirp) && selectMayShowChirp(state, id);
+  return chirp?.status === 'visible' && !selectIsUndoneRepost(state, chirp) && selectMayShowChirp(state, id, lens);
 }
 
 function selectQueuedAnd(state: RootState, deliveredIds: string[]): Chirp[] {

@@ -1,3 +1,4 @@
+import { useLens } from '@/lib/mutes/useLens';
 import { useMemo, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 
@@ -61,11 +62,12 @@ export function useReplies(chirpId: string): { pages: Pages<string>; ids: string
   const [newest, setNewest] = useState<string[]>([]);
   useWatch(useMemo(() => watchThread(chirpId, (ids) => setNewest((seen) => distinct([...seen, ...ids]))), [chirpId]));
 
+  const lens = useLens();
   const ids = useAppSelector((state) => {
     const own = selectOwnRecentChirps(state).flatMap(({ id, replyToId }) => (replyToId === chirpId ? [id] : []));
     const arrived = pages.activity === 'loading' ? [] : newest;
     const all = pages.hasMore ? [...own, ...pages.items] : [...pages.items, ...arrived, ...own.reverse()];
-    return distinct(all).filter((id) => selectMayShowChirp(state, id));
+    return distinct(all).filter((id) => selectMayShowChirp(state, id, lens));
   }, shallowEqual);
   return { pages, ids };
 }

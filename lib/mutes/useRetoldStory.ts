@@ -1,3 +1,4 @@
+import { tellerOf } from '@/domain/feed/subject';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { useEffect } from 'react';
 
@@ -34,8 +35,8 @@ const loadRetelling =
 export function useRetoldStory<Story extends NewsCluster | undefined>(story: Story): Story {
   const dispatch = useAppDispatch();
   const lens = useLens();
-  const isHeard = (domain: string): boolean => lens({ publishers: [domain] });
-  const domain = story && !isHeard(story.domain) ? story.publishers.find(isHeard) : undefined;
+  const teller = story && tellerOf(story, lens);
+  const domain = teller === story?.domain ? undefined : teller;
   const id = story?.id ?? '';
   const article = useAppSelector((state) => selectRetelling(state, id));
   const wanted = useAppSelector((state) => selectIsOnline(state) && article?.domain !== domain && domain);

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { isLive, type ServedStory } from '@/domain/stories/story';
-import { selectLens } from '@/lib/people/lens';
+import { selectBlocksLens } from '@/lib/people/lens';
 import { useAppSelector } from '@/lib/store/hooks';
 import { useNow } from '@/lib/store/useNow';
 
@@ -22,7 +22,7 @@ interface StorySequence {
 export function useStorySequence(served: readonly ServedStory[] = []): StorySequence {
   const seen = useAppSelector(selectSeen);
   const goneIds = useAppSelector(selectGoneIds);
-  const lens = useAppSelector(selectLens);
+  const lens = useAppSelector(selectBlocksLens);
   const [place, setPlace] = useState<ServedStory>();
   const [rewinds, setRewinds] = useState(0);
   const current = place ?? served.find(({ id }) => !seen.has(id)) ?? served[0];

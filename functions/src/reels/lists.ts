@@ -1,7 +1,7 @@
 import type { Firestore } from 'firebase-admin/firestore';
 
 import type { Save } from '@/domain/marks';
-import type { Lens } from '@/domain/people/lens';
+import { createBlocksLens, type Lens } from '@/domain/people/lens';
 import type { User } from '@/domain/people/user';
 import { byIdSchema, pageOfSchema, type ReelPage, savedReelsSchema } from '@/domain/reels/calls';
 import { type Reel, REELS_PER_PAGE, type ReelStatus, reelSubject } from '@/domain/reels/reel';
@@ -16,10 +16,8 @@ function statusesShown(viewerId: string, authorId: string): ReelStatus[] {
   return viewerId === authorId ? ['processing', 'ready', 'failed', 'hidden'] : ['ready'];
 }
 
-/** For Reels that someone went looking for, which a block hides and a mute does not. */
 async function readBlocksLens(db: Firestore, viewerId: string): Promise<Lens> {
-  const { blocked } = await readCircle(db, viewerId);
-  return ({ authorId }) => !blocked.includes(authorId ?? '');
+  return createBlocksLens(await readCircle(db, viewerId));
 }
 
 /** Those of the Reels that the viewer may see, with their authors and the viewer's likes and saves. */

@@ -1,3 +1,4 @@
+import { useRetoldStory } from '@/lib/mutes/useRetoldStory';
 import type { ReactElement } from 'react';
 
 import { BADGE_LOOK } from '@/components/people/UserName';
@@ -72,7 +73,7 @@ function whyHidden(reason: ReportReason | null, contactEmail: string): string {
 export function EntryDetail({ entry }: { entry: Notification }): ReactElement | null {
   const { contactEmail } = useRuntime();
   const chirp = useTargetChirp(entry);
-  const headline = useAppSelector((state) => selectCluster(state, entry.targetId)?.title);
+  const headline = useRetoldStory(useAppSelector((state) => selectCluster(state, entry.targetId)))?.title;
   if (entry.type === 'hidden') {
     return (
       <Txt variant="small" color="soft">

@@ -27,7 +27,7 @@ function readSource(text: string): TypedMute {
 function readWords(text: string): TypedMute {
   if (isWebLink(text)) return readSource(text);
   const asHashtag = readHashtag(text);
-  if (/^[#＃]/.test(text) && 'target' in asHashtag) return asHashtag;
+  if (/^[#＃]\S/.test(text) && 'target' in asHashtag) return asHashtag;
   return /[\p{L}\p{N}\p{S}]/u.test(phraseKey(text))
     ? { target: { kind: 'word', value: text } }
     : { problem: 'Type a word, a phrase or an emoji.' };

@@ -25,6 +25,7 @@ function breakingNotice(id: string, cluster: NewsCluster): Notice {
     path: routes.news(cluster.id),
     subject: clusterSubject(cluster),
     headline: cluster.title,
+    headlineBy: cluster.domain,
   };
 }
 

@@ -3,7 +3,7 @@ import pMap from 'p-map';
 
 import { NOTIFICATION_KINDS, whatHappened } from '@/domain/notifications/kinds';
 import { type Notification, notificationId, NOTIFICATIONS_KEPT_MS } from '@/domain/notifications/notification';
-import type { Subject } from '@/domain/people/lens';
+import type { Lens, Subject } from '@/domain/people/lens';
 import type { User } from '@/domain/people/user';
 import { routes } from '@/domain/routes';
 import { fromStored } from '@/domain/stored';
@@ -26,6 +26,8 @@ export interface Notice
   subject?: Subject;
   /** A news headline for the push. Never a person's words. */
   headline?: string;
+  /** The outlet that wrote the headline. Someone who has muted it gets the push without. */
+  headlineBy?: string;
 }
 
 function entryFields(notice: Notice, userId: string, at: number): object {
@@ -65,23 +67,32 @@ function addEntries(ctx: ServerContext, notice: Notice, userIds: readonly string
 
 const PARALLEL_PUSHES = 25;
 
+function pushWording(notice: Notice, actor: User | null, lens: Lens): { title: string; body: string } {
+  if (actor) return { title: actor.displayName, body: whatHappened(notice) };
+  const { headline = '', headlineBy } = notice;
+  const muted = headlineBy !== undefined && !lens({ publishers: [headlineBy] });
+  return { title: whatHappened(notice), body: muted ? 'See what outlets are reporting' : headline };
+}
+
 /** A push is tried once, after its entry is stored: a lost one leaves the entry, but a doubled one cannot be undone. */
 async function sendPushes(
   { push }: ServerContext,
   notice: Notice,
   actor: User | null,
-  userIds: string[],
+  recipients: [uid: string, lens: Lens][],
 ): Promise<void> {
   if (!push) return;
-  const wording = actor
-    ? { title: actor.displayName, body: whatHappened(notice) }
-    : { title: whatHappened(notice), body: notice.headline ?? '' };
   const path = notice.path ?? (actor ? routes.profile(actor.handle) : routes.notifications);
   await pMap(
-    userIds,
-    (uid) =>
+    recipients,
+    ([uid, lens]) =>
       push
-        .send(uid, { ...wording, path, notificationId: notificationId(uid, notice.id), type: notice.type })
+        .send(uid, {
+          ...pushWording(notice, actor, lens),
+          path,
+          notificationId: notificationId(uid, notice.id),
+          type: notice.type,
+        })
         .catch((error: unknown) => logger.warn('A push could not be sent.', error)),
     { concurrency: PARALLEL_PUSHES },
   );
@@ -92,7 +103,10 @@ export async function notifyAll(ctx: ServerContext, notice: Notice, userIds: rea
   const actor = notice.actorId ? await readDoc<User>(ctx.db, `users/${notice.actorId}`) : null;
   if (actor?.deleted) return;
   const recipients = await willingRecipients(ctx, notice, userIds);
-  if (recipients.length > 0) await sendPushes(ctx, notice, actor, await addEntries(ctx, notice, recipients));
+  if (recipients.size === 0) return;
+  const dueIds = await addEntries(ctx, notice, [...recipients.keys()]);
+  const due = [...recipients].filter(([uid]) => dueIds.includes(uid));
+  await sendPushes(ctx, notice, actor, due);
 }
 
 /** Lists and pushes a notice, unless the person caused it, switched it off or would not be shown it. Safe to repeat. */

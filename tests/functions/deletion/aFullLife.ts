@@ -1,3 +1,4 @@
+import { addMute } from '@/dev/harness/mutes';
 import { addDirectChat, addGroup, addMessage, readChat } from '@/dev/harness/chat';
 import { addChirp, addLike, addRepost, submitChirp } from '@/dev/harness/chirps';
 import { addBlock, addFollow } from '@/dev/harness/members';
@@ -28,6 +29,7 @@ async function account({ addMember, media, db, call }: World) {
 async function people({ ctx }: World) {
   await Promise.all([addFollow(ctx, LEAVER, 'friend'), addFollow(ctx, 'friend', LEAVER)]);
   await Promise.all([addBlock(ctx, LEAVER, 'foe'), addBlock(ctx, 'foe', LEAVER)]);
+  await Promise.all([addMute(ctx, LEAVER, 'word', PERSONAL), addMute(ctx, 'foe', 'person', LEAVER)]);
 }
 
 async function chirps({ ctx, call }: World) {

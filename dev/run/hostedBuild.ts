@@ -1,19 +1,22 @@
-import compression from 'compression';
-import express, { type Express } from 'express';
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { gzipSync } from 'node:zlib';
 
-/** Serves a built single-page app as a web host would: gzipped, with files named by their hash cached for good. */
+import express, { type Express } from 'express';
+import staticGzip from 'express-static-gzip';
+
+/** Serves a built single-page app as a web host would: gzipped ahead of time, with files named by their hash cached for good. */
 export function hostedBuild(folder: string): Express {
+  for (const name of readdirSync(folder, { recursive: true, encoding: 'utf8' })) {
+    const file = path.join(folder, name);
+    if (/\.(js|css|ttf|wasm)$/.test(name)) writeFileSync(`${file}.gz`, gzipSync(readFileSync(file)));
+  }
+  const lifetimeOf = (file: string): string => (/[0-9a-f]{32}/.test(file) ? 'max-age=31536000, immutable' : 'no-cache');
   return express()
-    .use((request, _response, next) => {
-      // Sizes are compared in gzip, and Brotli would be chosen if it were on offer.
-      request.headers['accept-encoding'] = request.acceptsEncodings('gzip') || 'identity';
-      next();
-    })
-    .use(compression())
     .use(
-      express.static(folder, {
-        setHeaders: (response, file) =>
-          response.set('Cache-Control', /[0-9a-f]{32}/.test(file) ? 'max-age=31536000, immutable' : 'no-cache'),
+      staticGzip(folder, {
+        index: false,
+        serveStatic: { setHeaders: (response, file) => response.setHeader('Cache-Control', lifetimeOf(file)) },
       }),
     )
     .use((request, response) =>

@@ -1,3 +1,3 @@
 import { lazyScreen } from '@/components/shell/lazyScreen';
 
-export default lazyScreen(async () => (await import('@/components/account/EditProfileScreen')).EditProfileScreen);
+export default lazyScreen(async () => (await import('@/components/account/profileScreens')).EditProfileScreen);

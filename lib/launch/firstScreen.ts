@@ -1,0 +1,49 @@
+import type { AccountView } from '@/domain/account/account';
+import type { Bundle } from '@/domain/bundle';
+import type { FeedRow } from '@/domain/feed/row';
+import { accountChanged, selectAccount } from '@/lib/account/sessionSlice';
+import type { QuickStorage } from '@/lib/device/quickStorage';
+import { selectListedRows, selectRowBundle } from '@/lib/feed/rows';
+import { rowsLoaded, selectSavedList } from '@/lib/feed/savedRowsSlice';
+import { restoreBundle } from '@/lib/store/entities';
+import type { AppStore, RootState } from '@/lib/store/store';
+
+const ROWS_ON_FIRST_SCREEN = 6;
+const SAVE_AFTER_MS = 200;
+
+interface FirstScreen {
+  account: AccountView;
+  rows: FeedRow[];
+  bundles: Bundle[];
+}
+
+function selectFirstScreen(state: RootState): FirstScreen | null {
+  const account = selectAccount(state);
+  const rows = selectListedRows(state, selectSavedList(state, 'forYou').rows.slice(0, ROWS_ON_FIRST_SCREEN));
+  return account && { account, rows, bundles: rows.map((row) => selectRowBundle(state, row)) };
+}
+
+/**
+ * Puts the account and the top of the saved feed in the store before the first draw, and keeps that copy current. In a
+ * browser, SQLite needs a worker and WebAssembly, and answers later than the rest of the app is ready.
+ */
+export function keepFirstScreen({ dispatch, getState, subscribe, runtime }: AppStore, storage: QuickStorage): void {
+  const kept = storage.read() as FirstScreen | null;
+  if (kept) {
+    // The members' screens open at once, and must not find anyone else's outbox or drafts.
+    void runtime.local.claim(kept.account.user.id);
+    for (const bundle of [{ users: [kept.account.user] }, ...kept.bundles]) dispatch(restoreBundle(bundle));
+    dispatch(accountChanged(kept.account));
+    dispatch(rowsLoaded({ list: 'forYou', rows: kept.rows }));
+  }
+
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  function save(): void {
+    timer = undefined;
+    storage.write(selectFirstScreen(getState()));
+  }
+  subscribe(() => {
+    if (selectAccount(getState())) timer ??= setTimeout(save, SAVE_AFTER_MS);
+    else storage.write(null);
+  });
+}

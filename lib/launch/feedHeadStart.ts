@@ -8,8 +8,12 @@ const FRESH_FOR_MS = 3 * SECOND_MS;
 
 /** Asks for the feed's first page now, while the account loads and the screens are built. The Feed's own call gets the answer. */
 export function withFeedHeadStart(firebase: FirebaseConnection): FirebaseConnection {
-  // It fails if nobody is signed in, and then too the Feed asks for itself.
-  let early: Promise<unknown> | null = firebase.call('readFeed', FIRST_PAGE).catch(() => null);
+  // It follows the account's request, which the screens wait for first. If it fails, the Feed asks for itself.
+  let early: Promise<unknown> | null = firebase.identity
+    .token()
+    .then(() => new Promise((resolve) => setTimeout(resolve)))
+    .then(() => firebase.call('readFeed', FIRST_PAGE))
+    .catch(() => null);
   void early.then(() => setTimeout(() => (early = null), FRESH_FOR_MS));
 
   const call: Caller = async <Name extends CallName>(name: Name, input: CallInput<Name>) => {

@@ -39,10 +39,15 @@ describe('the feed’s head start', () => {
     let answers = 0;
     return jest.fn(async () => ++answers);
   };
+  async function started(call) {
+    const connection = withFeedHeadStart({ call, identity: { token: async () => 'token' } });
+    await jest.advanceTimersByTimeAsync(1);
+    return connection;
+  }
   const forYou = { section: 'forYou' };
 
   test('answers the first request for that page, and no other', async () => {
-    const { call } = withFeedHeadStart({ call: numbered() });
+    const { call } = await started(numbered());
     expect([
       await call('readFeed', { section: 'following' }),
       await call('readFeed', forYou),
@@ -51,9 +56,9 @@ describe('the feed’s head start', () => {
   });
 
   test('is dropped when it has failed, or grown old', async () => {
-    const failed = withFeedHeadStart({ call: numbered().mockRejectedValueOnce(new Error('Nobody is signed in.')) });
+    const failed = await started(numbered().mockRejectedValueOnce(new Error('Nobody is signed in.')));
     expect(await failed.call('readFeed', forYou)).toBe(1);
-    const old = withFeedHeadStart({ call: numbered() });
+    const old = await started(numbered());
     await jest.advanceTimersByTimeAsync(5000);
     expect(await old.call('readFeed', forYou)).toBe(2);
   });

@@ -1,6 +1,8 @@
 import { getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from 'expo-audio';
 import { getCameraPermissionsAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 
+import { ensurePermission } from './permission';
+
 export type CaptureDevice = 'camera' | 'microphone';
 
 /** Whether only the system's settings can now allow it. Asks the person nothing. */
@@ -12,6 +14,8 @@ export async function isRefused(device: CaptureDevice): Promise<boolean> {
 }
 
 /** Resolves to whether it is allowed. */
-export async function askToUse(device: CaptureDevice): Promise<boolean> {
-  return (await (device === 'camera' ? requestCameraPermissionsAsync() : requestRecordingPermissionsAsync())).granted;
+export function askToUse(device: CaptureDevice): Promise<boolean> {
+  return device === 'camera'
+    ? ensurePermission(getCameraPermissionsAsync, requestCameraPermissionsAsync)
+    : ensurePermission(getRecordingPermissionsAsync, requestRecordingPermissionsAsync);
 }

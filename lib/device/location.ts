@@ -1,12 +1,15 @@
 import * as Location from 'expo-location';
+import { Platform } from 'react-native';
 
 import type { Point } from '@/domain/places/geo';
-import { SECOND_MS } from '@/domain/time';
+import { MINUTE_MS, SECOND_MS } from '@/domain/time';
 import { withTimeout } from '@/lib/firebase/timeout';
 
 /** A browser's prompt can be ignored for ever, and its answer also waits for a first position. */
 const PROMPT_TIMEOUT_MS = 15 * SECOND_MS;
 const POSITION_TIMEOUT_MS = 8 * SECOND_MS;
+/** Android refreshes a coarse position only every few minutes, so a newer one may not come in time. */
+const RECENT_MS = 10 * MINUTE_MS;
 
 export type LocationFailure = 'refused' | 'unavailable';
 
@@ -24,14 +27,23 @@ export async function isLocationAllowed(): Promise<boolean> {
   }
 }
 
+async function askToLocate(): Promise<boolean> {
+  const answer = Location.requestForegroundPermissionsAsync();
+  // A phone's prompt stays until it is answered, however long the person takes to read it.
+  const { status } = await (Platform.OS === 'web' ? withTimeout(answer, PROMPT_TIMEOUT_MS) : answer);
+  return status === Location.PermissionStatus.GRANTED;
+}
+
+async function locate(): Promise<Location.LocationObject> {
+  const recent = Platform.OS === 'web' ? null : await Location.getLastKnownPositionAsync({ maxAge: RECENT_MS });
+  return recent ?? Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Low });
+}
+
 /** Roughly where the device is, asking for permission if need be. It always settles, and never rejects. */
 export async function readRoughPosition(): Promise<Point | LocationFailure> {
   try {
-    const permission = await withTimeout(Location.requestForegroundPermissionsAsync(), PROMPT_TIMEOUT_MS);
-    if (permission.status !== Location.PermissionStatus.GRANTED) return 'refused';
-
-    const position = Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Low });
-    const { coords } = await withTimeout(position, POSITION_TIMEOUT_MS);
+    if (!(await isLocationAllowed()) && !(await askToLocate())) return 'refused';
+    const { coords } = await withTimeout(locate(), POSITION_TIMEOUT_MS);
     return { lat: blur(coords.latitude), lng: blur(coords.longitude) };
   } catch {
     return 'unavailable';

@@ -1,18 +1,20 @@
 import {
   type AudioRecorder,
+  getRecordingPermissionsAsync,
   type RecordingOptions,
   RecordingPresets,
   requestRecordingPermissionsAsync,
   setAudioModeAsync,
   useAudioRecorder,
 } from 'expo-audio';
-import { useMemo } from 'react';
+import { type RefObject, useEffect, useMemo, useRef } from 'react';
 import { Platform } from 'react-native';
 
 import { withTimeout } from '@/lib/firebase/timeout';
 import type { MediaFile } from '@/lib/services/mediaStore';
 
 import { openBytes } from './mediaFiles';
+import { ensurePermission } from './permission';
 
 const BIT_RATE = 64_000;
 
@@ -34,9 +36,12 @@ export interface Recorder {
   stop(): Promise<MediaFile>;
 }
 
-/** iOS plays faintly, through the earpiece, while recording is allowed. It also resets any setting that is left out. */
+/**
+ * While recording is allowed, iOS plays sound as it would a phone call. It also resets any setting that is left out,
+ * and by default lets another app's music play over a voice message, and into one.
+ */
 export function setRecordingMode(allowsRecording: boolean): Promise<void> {
-  return setAudioModeAsync({ allowsRecording, playsInSilentMode: true });
+  return setAudioModeAsync({ allowsRecording, playsInSilentMode: true, interruptionMode: 'doNotMix' });
 }
 
 async function describe(uri: string): Promise<MediaFile> {
@@ -45,14 +50,17 @@ async function describe(uri: string): Promise<MediaFile> {
   return { uri, mimeType: type.replace(/;.*/, ''), bytes: size };
 }
 
-function recorderOver(device: AudioRecorder): Recorder {
+function recorderOver(device: AudioRecorder, released: RefObject<boolean>): Recorder {
+  // A phone names the file before it records, and a browser after.
+  let phoneUri: string | null = null;
   return {
-    ask: async () => (await requestRecordingPermissionsAsync()).granted,
+    ask: () => ensurePermission(getRecordingPermissionsAsync, requestRecordingPermissionsAsync),
     async start() {
       try {
         await setRecordingMode(true);
         // Without options, iOS would record over the last file, which may still be waiting to be uploaded.
         await device.prepareToRecordAsync(SPEECH);
+        if (Platform.OS !== 'web') phoneUri = device.uri;
         device.record();
       } catch (error) {
         await setRecordingMode(false);
@@ -63,9 +71,10 @@ function recorderOver(device: AudioRecorder): Recorder {
     async stop() {
       try {
         // In a browser this never settles if the microphone was unplugged.
-        await withTimeout(device.stop());
-        if (!device.uri) throw new Error('The recorder left no file.');
-        return await describe(device.uri);
+        if (!released.current) await withTimeout(device.stop());
+        const uri = phoneUri ?? device.uri;
+        if (!uri) throw new Error('The recorder left no file.');
+        return await describe(uri);
       } finally {
         await setRecordingMode(false);
       }
@@ -75,5 +84,11 @@ function recorderOver(device: AudioRecorder): Recorder {
 
 export function useRecorder(): Recorder {
   const device = useAudioRecorder(SPEECH);
-  return useMemo(() => recorderOver(device), [device]);
+  // As its screen closes, a phone's recorder ends its file and is released. Any use of it then throws.
+  const released = useRef(false);
+  useEffect(() => {
+    released.current = false;
+    return () => void (released.current = Platform.OS !== 'web');
+  }, []);
+  return useMemo(() => recorderOver(device, released), [device]);
 }

@@ -1,21 +1,28 @@
-import { useState } from 'react';
-
-const GRANTED = { granted: true, canAskAgain: true };
+import { useEffect, useState } from 'react';
 
 export const RecordingPresets = { HIGH_QUALITY: {} };
-export const getRecordingPermissionsAsync = jest.fn(async () => GRANTED);
-export const requestRecordingPermissionsAsync = jest.fn(async () => GRANTED);
+// A phone that has not been asked yet.
+export const getRecordingPermissionsAsync = jest.fn(async () => ({ granted: false, canAskAgain: true }));
+export const requestRecordingPermissionsAsync = jest.fn(async () => ({ granted: true, canAskAgain: true }));
 export const setAudioModeAsync = jest.fn(async () => undefined);
 
 function createRecorder() {
   let startedAt: number | null = null;
+  let released = false;
   const halt = () => void (startedAt = null);
   return {
     uri: 'file:///voice.m4a',
     prepareToRecordAsync: jest.fn(async () => undefined),
     record: () => void (startedAt = Date.now()),
     pause: halt,
-    stop: async () => halt(),
+    async stop() {
+      if (released) throw new Error('Cannot use shared object that was already released');
+      halt();
+    },
+    release() {
+      released = true;
+      halt();
+    },
     getStatus: () => ({
       isRecording: startedAt !== null,
       durationMillis: Date.now() - (startedAt ?? Date.now()),
@@ -24,7 +31,11 @@ function createRecorder() {
   };
 }
 
-export const useAudioRecorder = jest.fn(() => useState(createRecorder)[0]);
+export const useAudioRecorder = jest.fn(() => {
+  const [recorder] = useState(createRecorder);
+  useEffect(() => recorder.release, [recorder]);
+  return recorder;
+});
 
 export const createAudioPlayer = jest.fn(() => ({
   play: jest.fn(),

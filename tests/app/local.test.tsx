@@ -16,6 +16,7 @@ jest.mock('expo-location', () => ({
   getForegroundPermissionsAsync: jest.fn(),
   requestForegroundPermissionsAsync: jest.fn(),
   getCurrentPositionAsync: jest.fn(),
+  getLastKnownPositionAsync: async () => null,
 }));
 
 const england = { region: 'England', country: 'United Kingdom' };

@@ -39,7 +39,10 @@ export interface VideoPlayerProps {
 function Playback(props: VideoPlayerProps): ReactElement {
   const { ref, uri, muted = false, loop = false, fit = 'contain', controls = false, poster } = props;
   const playing = useAppSelector(selectIsForeground) && props.playing;
-  const player = useVideoPlayer(uri);
+  const player = useVideoPlayer(uri, (created) => {
+    // By default on iOS, even a muted video stops the person's music.
+    created.audioMixingMode = 'auto';
+  });
   const view = useRef<VideoView>(null);
   const [shown, setShown] = useState(false);
 

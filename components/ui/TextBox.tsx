@@ -4,6 +4,7 @@ import { TextInput, type TextInputProps } from 'react-native';
 import { colors } from '@/lib/theme/tokens';
 
 import { classes } from './classes';
+import { MAX_TEXT_SCALE } from './Txt';
 
 export interface TextBoxProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -16,6 +17,7 @@ export function TextBox({ label, className, ...props }: TextBoxProps): ReactElem
   return (
     <TextInput
       aria-label={label}
+      maxFontSizeMultiplier={MAX_TEXT_SCALE}
       keyboardAppearance="dark"
       placeholderTextColor={colors.faint}
       cursorColor={colors.link}

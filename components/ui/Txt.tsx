@@ -6,6 +6,9 @@ import type { ColorName } from '@/lib/theme/tokens';
 
 import { classes } from './classes';
 
+/** How far a phone's large-text setting enlarges type. */
+export const MAX_TEXT_SCALE = 2;
+
 const WEIGHTS = { plain: 'font-plain', strong: 'font-strong', heavy: 'font-heavy' };
 
 const VARIANTS = {
@@ -65,7 +68,7 @@ export function Txt({
   const [size, usualWeight] = VARIANTS[variant];
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_TEXT_SCALE}
       className={classes(size, WEIGHTS[weight ?? usualWeight], COLORS[color], className)}
       style={directionOf === undefined ? style : [DIRECTIONS[textDirection(directionOf)], style]}
       {...props}

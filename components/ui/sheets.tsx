@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Keyboard, Platform, View } from 'react-native';
 
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -31,6 +31,8 @@ let opened = 0;
 const listeners = new Set<() => void>();
 
 function show(request: SheetRequest | null): void {
+  // A sheet moves only for a keyboard that opens after it, so one that is already up would cover it.
+  if (request && Platform.OS !== 'web') Keyboard.dismiss();
   const previous = current;
   current = request && { ...request, key: ++opened };
   listeners.forEach((listener) => listener());

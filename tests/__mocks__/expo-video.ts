@@ -25,8 +25,12 @@ export const createVideoPlayer = jest.fn((source) => {
   return player;
 });
 
-export function useVideoPlayer(source: unknown) {
-  return useMemo(() => createVideoPlayer(source), [source]);
+export function useVideoPlayer(source: unknown, setUp?: (player: unknown) => void) {
+  return useMemo(() => {
+    const player = createVideoPlayer(source);
+    setUp?.(player);
+    return player;
+  }, [source]);
 }
 
 /** Find it by the test id `video`: `props.player` is its player, and `fireEvent(view, 'firstFrameRender')` shows it. */

@@ -13,6 +13,7 @@ async function main(): Promise<void> {
   const unknown = flags.find((flag) => !FLAGS.includes(flag));
   if (unknown) throw new SetupError(`Unknown option --${unknown}. The options are --${FLAGS.join(', --')}.`);
   const [fresh, lan, liveNews, preview] = FLAGS.map((flag) => flags.includes(flag));
+  if (lan && preview) throw new SetupError('A preview serves only the web build. For a phone: npm run dev -- --lan');
 
   if (lan) process.env.EXPO_PUBLIC_DEV_HOST = lanAddress();
   if (preview) process.env.WRENWIRE_STATE = fromRoot('.dev', 'preview');
@@ -29,7 +30,7 @@ async function main(): Promise<void> {
   console.log(`\nWrenwire is ready at ${APP_URL}`);
   console.log(`  Moderators' console  ${CONSOLE_URL}`);
   console.log(`  Break a news story   ${STAND_INS_URL}/publishers`);
-  if (lan) console.log(`  On a phone           exp://${HOST}:${PORTS.app}`);
+  if (lan) console.log(`  In Expo Go           exp://${HOST}:${PORTS.app}`);
   console.log('Ctrl-C saves the data and stops everything.');
   await new Promise(() => undefined);
 }

@@ -7,9 +7,12 @@ import { fromRoot } from '@/scripts/support/paths';
 
 type EmulatorConfig = typeof loopbackConfig;
 
+/** The adapters of containers, virtual machines and VPNs, which a phone on the Wi-Fi can't reach. */
+const VIRTUAL = /^(docker|br-|bridge|veth|virbr|vbox|virtualbox|vmnet|vmware|u?tun|tap|wg|tailscale)/i;
+
 export function lanAddress(interfaces = networkInterfaces()): string {
-  const found = Object.values(interfaces)
-    .flat()
+  const found = Object.entries(interfaces)
+    .flatMap(([name, entries]) => (VIRTUAL.test(name) ? [] : entries))
     .find((entry) => entry?.family === 'IPv4' && !entry.internal);
   if (!found) throw new SetupError('--lan needs this computer to be on a network, and it has no address on one.');
   return found.address;
@@ -22,6 +25,11 @@ export function isOpenToLan(): boolean {
 /** The address that the servers a phone needs listen on. */
 export function listenAddress(): string {
   return isOpenToLan() ? '0.0.0.0' : '127.0.0.1';
+}
+
+/** Expo would choose an address by itself, and the sign-in stand-in returns only to ours. */
+export function expoHostEnv(): Record<string, string | undefined> {
+  return isOpenToLan() ? { REACT_NATIVE_PACKAGER_HOSTNAME: process.env.EXPO_PUBLIC_DEV_HOST } : {};
 }
 
 /** Opens the three emulators that the app talks to. The hub, which controls them, stays on loopback. */

@@ -18,7 +18,7 @@ import { fromRoot } from '@/scripts/support/paths';
 import { EXPO_ENV, exportWeb } from '@/scripts/support/webExport';
 
 import { hasSavedData, startEmulators, withoutEmulatedTriggers } from './emulators';
-import { isOpenToLan } from './lan';
+import { expoHostEnv, isOpenToLan } from './lan';
 import { endOfRun, onEnd } from './lifetime';
 import { requireEmulatorTools, requireFreePorts } from './prerequisites';
 import { serveBuild, serveStandIns } from './servers';
@@ -78,7 +78,7 @@ async function startDevServer(): Promise<void> {
     cwd: fromRoot(),
     args: ['start', fromRoot('dev'), '--port', String(PORTS.app), isOpenToLan() ? '--lan' : '--localhost'],
     // In one bundle, every screen can still be opened after the browser has gone offline.
-    env: { ...EXPO_ENV, EXPO_NO_METRO_LAZY: '1', BROWSER: 'none' },
+    env: { ...EXPO_ENV, ...expoHostEnv(), EXPO_NO_METRO_LAZY: '1', BROWSER: 'none' },
     ready: /Waiting on/,
     echo: /error|failed|warn|unable/i,
   });

@@ -1,5 +1,5 @@
 import { PORTS } from '@/dev/addresses';
-import { lanAddress, lanEmulatorConfig, listenAddress } from '@/dev/run/lan';
+import { expoHostEnv, lanAddress, lanEmulatorConfig, listenAddress } from '@/dev/run/lan';
 import loopbackConfig from '@/firebase.dev.json';
 
 const EMULATORS = ['auth', 'firestore', 'functions', 'hub'] as const;
@@ -21,16 +21,18 @@ test('--lan points the app at the computer’s address on its network', () => {
     { family: 'IPv6', internal: false, address: 'fe80::1' },
     { family: 'IPv4', internal: false, address: '192.0.2.7' },
   ];
-  expect(() => lanAddress({ lo })).toThrow('has no address');
+  const docker0 = [{ family: 'IPv4', internal: false, address: '198.51.100.1' }];
+  expect(() => lanAddress({ lo, docker0 })).toThrow('has no address');
 
   const environment = jest.replaceProperty(process, 'env', {
     ...process.env,
-    EXPO_PUBLIC_DEV_HOST: lanAddress({ lo, wifi }),
+    EXPO_PUBLIC_DEV_HOST: lanAddress({ lo, docker0, wifi }),
   });
   jest.isolateModules(() => {
     const { AUTH_URL, FUNCTIONS_URL, SIGN_IN_PROVIDER } = require('@/dev/addresses');
     for (const url of [AUTH_URL, FUNCTIONS_URL, SIGN_IN_PROVIDER.issuer])
       expect(new URL(url).hostname).toBe('192.0.2.7');
   });
+  expect(expoHostEnv()).toEqual({ REACT_NATIVE_PACKAGER_HOSTNAME: '192.0.2.7' });
   environment.restore();
 });

@@ -24,6 +24,30 @@ function layer(folder, allowed, banned = [], ignores = []) {
 
 const noFirebaseInViews = { regex: FIREBASE, message: 'Screens never call Firebase: go through lib/.' };
 
+/** What browsers and Node have, so that no test would miss it, but a phone's JavaScript engine may not. */
+const BEYOND_HERMES = [
+  ...[
+    'toSorted',
+    'isWellFormed',
+    'toWellFormed',
+    'throwIfAborted',
+    'symmetricDifference',
+    'isSubsetOf',
+    'isSupersetOf',
+    'isDisjointFrom',
+  ].map((property) => ({ property })),
+  ...Object.entries({
+    Array: ['fromAsync'],
+    Intl: ['DisplayNames', 'DurationFormat', 'ListFormat', 'Locale', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'],
+    Map: ['groupBy'],
+    Object: ['groupBy'],
+    Promise: ['try', 'withResolvers'],
+    RegExp: ['escape'],
+  }).flatMap(([object, properties]) => properties.map((property) => ({ object, property }))),
+];
+const BROWSER_GLOBALS = ['crypto', 'document', 'Iterator', 'localStorage', 'location', 'navigator', 'window'];
+const notOnPhones = (entry) => ({ ...entry, message: 'Phones lack this. Do without it, or use it in a .web.ts twin.' });
+
 export default defineConfig(
   globalIgnores([
     '**/node_modules',
@@ -69,6 +93,14 @@ export default defineConfig(
         'error',
         { selector: 'Literal[value=/#[0-9a-fA-F]{6}\\b|rgba?\\(/]', message: 'Take colours from lib/theme/tokens.' },
       ],
+    },
+  },
+  {
+    files: ['{app,components,lib,db,domain}/**/*.{ts,tsx}'],
+    ignores: ['**/*.web.{ts,tsx}'],
+    rules: {
+      'no-restricted-properties': ['error', ...BEYOND_HERMES.map(notOnPhones)],
+      'no-restricted-globals': ['error', ...[...BROWSER_GLOBALS, 'Buffer'].map((name) => notOnPhones({ name }))],
     },
   },
   layer('app', ['components', 'lib', 'domain'], [noFirebaseInViews]),

@@ -33,6 +33,7 @@ export const routes = {
   settings: '/settings',
   editProfile: '/settings/profile',
   notificationSettings: '/settings/notifications',
+  followedEvents: '/settings/events',
   blocked: '/settings/blocked',
   mutes: '/settings/mutes',
   deleteAccount: '/settings/delete-account',

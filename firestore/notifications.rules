@@ -8,6 +8,6 @@ match /notifications/{id} {
 match /notificationSettings/{uid} {
   allow get: if isSelf(uid);
   allow create, update: if isMember() && isSelf(uid)
-    && incoming().keys().hasOnly(['breaking', 'message', 'reply', 'mention', 'like', 'repost', 'follow'])
+    && incoming().keys().hasOnly(['breaking', 'coverage', 'correction', 'message', 'reply', 'mention', 'like', 'repost', 'follow'])
     && incoming().values().hasOnly([true, false]);
 }

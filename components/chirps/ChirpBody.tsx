@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
+import { CommunityReport } from '@/components/events/CommunityReport';
+import { CorrectionNote } from '@/components/events/CorrectionNote';
 import { Card, CARD_FRAME } from '@/components/ui/Card';
 import { classes } from '@/components/ui/classes';
-import { Icon } from '@/components/ui/Icon';
-import { passThrough } from '@/components/ui/passThrough';
 import { Tap } from '@/components/ui/Tap';
 import { Txt } from '@/components/ui/Txt';
 import type { Chirp } from '@/domain/chirps/chirp';
-import { distinct } from '@/domain/collections';
 import { routes } from '@/domain/routes';
+import type { ColorName } from '@/lib/theme/tokens';
 
 import { LinkCardContent } from './LinkCardContent';
 import { LinkedText } from './LinkedText';
@@ -26,27 +25,32 @@ interface ChirpBodyProps {
   onPressText?(): void;
 }
 
-/** All that a visible Chirp says, wherever it is shown: its report label, its text and its link card. */
-export function ChirpBody({ chirp, size, note, onPressText }: ChirpBodyProps): ReactElement {
-  const { text, isReport, place, newsRef } = chirp;
+interface WordsProps extends Pick<ChirpBodyProps, 'size' | 'onPressText'> {
+  text: string;
+  color?: ColorName;
+}
+
+function Words({ size, onPressText, text, color }: WordsProps): ReactElement {
+  if (size === 'focus') return <LinkedText text={text} color={color} variant="heading" weight="plain" selectable />;
+  const look = { color, numberOfLines: MAX_LINES_IN_LIST };
+  if (size === 'row') return <LinkedText text={text} {...look} suppressHighlighting onPress={onPressText} />;
   return (
+    <Txt directionOf={text} {...look}>
+      {text}
+    </Txt>
+  );
+}
+
+/** All that a visible Chirp says, wherever it is shown: its text, correction and link card, and how a report stands. */
+export function ChirpBody({ chirp, size, note, onPressText }: ChirpBodyProps): ReactElement {
+  const { id, text, correction, newsRef } = chirp;
+  const content = (color?: ColorName): ReactElement => (
     <>
-      {isReport && (
-        <View className="mb-1 mt-0.5 flex-row items-center gap-1" style={passThrough.all}>
-          <Icon name="map-marker-radius" size={15} color="alert" />
-          <Txt variant="small" weight="strong" color="alert" className="shrink">
-            {distinct(['Community report', place?.city, note]).join(' · ')}
-          </Txt>
-        </View>
-      )}
-      {size === 'row' && (
-        <LinkedText text={text} numberOfLines={MAX_LINES_IN_LIST} suppressHighlighting onPress={onPressText} />
-      )}
-      {size === 'focus' && <LinkedText text={text} variant="heading" weight="plain" selectable />}
-      {size === 'preview' && (
-        <Txt directionOf={text} numberOfLines={MAX_LINES_IN_LIST}>
-          {text}
-        </Txt>
+      <Words text={text} color={color} size={size} onPressText={onPressText} />
+      {correction && (
+        <CorrectionNote chirpId={id} at={correction.at}>
+          <Words text={correction.text} size={size} onPressText={onPressText} />
+        </CorrectionNote>
       )}
       {newsRef && size === 'preview' && (
         <Card className="mt-2 flex-row">
@@ -62,5 +66,11 @@ export function ChirpBody({ chirp, size, note, onPressText }: ChirpBodyProps): R
         </Tap>
       )}
     </>
+  );
+  if (!chirp.isReport) return content();
+  return (
+    <CommunityReport report={chirp} note={note} inert={size === 'preview'}>
+      {content}
+    </CommunityReport>
   );
 }

@@ -1,8 +1,11 @@
 import { openShareToChat } from '@/components/chat/openShareToChat';
+import { correctionAction } from '@/components/events/amendActions';
 import { reportAction } from '@/components/moderation/reportAction';
+import { muteAction } from '@/components/mutes/muteAction';
 import { blockAction } from '@/components/people/personActions';
 import { askToConfirm, openMenu, type SheetAction } from '@/components/ui/sheets';
 import type { Chirp } from '@/domain/chirps/chirp';
+import { chirpSubject } from '@/domain/chirps/subject';
 import type { User } from '@/domain/people/user';
 import { selectViewerId } from '@/lib/account/sessionSlice';
 import { copyChirpLink, copyText } from '@/lib/chirps/copy';
@@ -38,14 +41,16 @@ function followAction(dispatch: AppDispatch, { id, handle }: User, following: bo
 
 /** A thunk, so that a row subscribes to nothing that only its menu needs. */
 export const openChirpMenu =
-  ({ id, authorId, text }: Chirp, extras: readonly SheetAction[] = []): AppThunk =>
+  (chirp: Chirp, extras: readonly SheetAction[] = []): AppThunk =>
   (dispatch, getState) => {
+    const { id, authorId, text } = chirp;
     const own = authorId === selectViewerId(getState());
     const other = own ? undefined : selectUser(getState(), authorId);
     openMenu('Chirp', [
       ...extras,
       other && followAction(dispatch, other, selectIsFollowing(getState(), authorId)),
       { icon: 'content-copy', title: 'Copy text', onPress: () => dispatch(copyText(text, 'Text copied')) },
+      own ? correctionAction(chirp) : dispatch(muteAction(chirpSubject(chirp))),
       own ? deleteAction(dispatch, id) : reportAction({ targetType: 'chirp', targetId: id }),
       other && blockAction(dispatch, other),
     ]);

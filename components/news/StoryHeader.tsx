@@ -14,10 +14,10 @@ import { NewsFacts } from './NewsFacts';
 import { NewsPicture } from './NewsPicture';
 
 /** A story in its lead article's words, and what can be done with it. */
-export function StoryHeader({ story, publishedAt }: { story: NewsCluster; publishedAt: number }): ReactElement {
+export function StoryHeader({ story }: { story: NewsCluster }): ReactElement {
   return (
-    <View className="gap-3 px-4 pb-5">
-      <NewsPicture url={story.imageUrl} className="aspect-video max-h-72 w-full rounded-2xl" />
+    <View className="gap-3">
+      <NewsPicture url={story.imageUrl} className="aspect-[5/2] max-h-56 w-full rounded-2xl" />
       <NewsFacts cluster={story} />
       <Txt selectable variant="title" role="heading" aria-level={2} directionOf={story.title}>
         {story.title}
@@ -26,7 +26,7 @@ export function StoryHeader({ story, publishedAt }: { story: NewsCluster; publis
         <Txt variant="small" weight="strong">
           {story.domain}
         </Txt>
-        {` · ${fullTime(publishedAt)}`}
+        {` · ${story.itemCount > 1 ? 'updated ' : ''}${fullTime(story.latestAt)}`}
       </Txt>
       {story.summary ? (
         <Txt selectable variant="control" weight="plain" color="soft" directionOf={story.summary}>

@@ -9,6 +9,7 @@ import type { Chirp } from '@/domain/chirps/chirp';
 import { REASON_LABELS, type ReportReason } from '@/domain/moderation/report';
 import { whatHappened } from '@/domain/notifications/kinds';
 import { MAX_NOTIFIED_MARKS, type Notification } from '@/domain/notifications/notification';
+import { digestText } from '@/lib/events/wording';
 import { counted } from '@/lib/format/count';
 import { useUser } from '@/lib/people/users';
 import { selectChirp, selectCluster } from '@/lib/store/entities';
@@ -69,6 +70,9 @@ function whyHidden(reason: ReportReason | null, contactEmail: string): string {
   return `It goes against the community guidelines${rule}. To appeal, write to ${contactEmail}.`;
 }
 
+const QUOTATION = { variant: 'body', color: 'ink', numberOfLines: 4 } as const;
+const REMINDER = { variant: 'small', color: 'soft', numberOfLines: 2 } as const;
+
 /** The Chirp or headline that an entry is about, as it reads now. */
 export function EntryDetail({ entry }: { entry: Notification }): ReactElement | null {
   const { contactEmail } = useRuntime();
@@ -86,14 +90,22 @@ export function EntryDetail({ entry }: { entry: Notification }): ReactElement | 
   if (!quote) return null;
   // People know what they wrote themselves, so that is only a reminder.
   const isOwn = chirp?.authorId === entry.userId;
+  const correction = chirp?.correction?.text;
   return (
-    <Txt
-      variant={isOwn ? 'small' : 'body'}
-      color={isOwn ? 'soft' : 'ink'}
-      numberOfLines={isOwn ? 2 : 4}
-      directionOf={quote}
-    >
-      {quote}
-    </Txt>
+    <>
+      <Txt {...(isOwn || correction ? REMINDER : QUOTATION)} directionOf={quote}>
+        {quote}
+      </Txt>
+      {correction ? (
+        <Txt {...(isOwn ? REMINDER : QUOTATION)} directionOf={correction}>
+          {`Correction: ${correction}`}
+        </Txt>
+      ) : null}
+      {entry.digest && (
+        <Txt variant="small" weight="strong" color="mint">
+          {digestText(entry.digest)}
+        </Txt>
+      )}
+    </>
   );
 }

@@ -19,6 +19,8 @@ import { PushStatus } from './PushPermission';
 
 const WORDING: Record<NotificationSwitch, { title: string; detail: string }> = {
   breaking: { title: 'Breaking news', detail: `At most ${RATE_LIMITS.newsPush.max} pushes a day` },
+  coverage: { title: 'Events you follow', detail: 'Their pushes share that limit' },
+  correction: { title: 'Corrections and all-clears', detail: 'On Chirps you responded to' },
   message: { title: 'Messages', detail: 'In chats you haven’t muted' },
   reply: { title: 'Replies', detail: 'And comments on your Reels' },
   mention: { title: 'Mentions', detail: 'When a Chirp names you' },

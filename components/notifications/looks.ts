@@ -11,6 +11,9 @@ export const NOTIFICATION_LOOKS: Record<NotificationType, { icon: IconName; colo
   follow: { icon: 'account-plus', color: 'orange' },
   message: { icon: 'chat', color: 'mint' },
   breaking: { icon: 'lightning-bolt', color: 'bad' },
+  coverage: { icon: 'timeline-clock-outline', color: 'mint' },
+  correction: { icon: 'pencil', color: 'violet' },
+  resolved: { icon: 'check-bold', color: 'good' },
   hidden: { icon: 'eye-off-outline', color: 'alert' },
   restored: { icon: 'shield-check-outline', color: 'good' },
 };

@@ -4,6 +4,12 @@ import type { Topic } from '@/domain/topics';
 
 export type ChirpStatus = 'visible' | 'hidden' | 'removed';
 
+/** What an author appended to a Chirp, which itself never changes. */
+export interface Correction {
+  text: string;
+  at: number;
+}
+
 /** `chirps/{id}` once the server has admitted it; before that it has no `status`. A repost has no text of its own. */
 export interface Chirp {
   id: string;
@@ -19,9 +25,17 @@ export interface Chirp {
   replyToId: string | null;
   repostOfId: string | null;
   newsRef: NewsRef | null;
+  correction?: Correction | null;
+  /** The clusters on whose coverage pages it is: its article's, and those that it matches as a report. */
+  eventIds?: string[];
   likeCount: number;
   replyCount: number;
   repostCount: number;
+  /** A report's "I see it too" and "No longer true". */
+  confirmCount?: number;
+  disputeCount?: number;
+  /** When a report's author gave the all-clear. */
+  resolvedAt?: number;
   status: ChirpStatus;
   /** When its author pressed Post, which is earlier than `createdAt` if it waited in the outbox. */
   writtenAt: number;

@@ -3,7 +3,7 @@ import type { Chirp, ChirpStatus } from './chirp';
 /** All that a Chirp says. It leaves the document when the Chirp is deleted or hidden. */
 export type ChirpContent = Pick<
   Chirp,
-  'text' | 'hashtags' | 'mentionIds' | 'topics' | 'isReport' | 'place' | 'newsRef'
+  'text' | 'hashtags' | 'mentionIds' | 'topics' | 'isReport' | 'place' | 'newsRef' | 'correction' | 'eventIds'
 >;
 
 export const NO_CONTENT: ChirpContent = {
@@ -14,10 +14,13 @@ export const NO_CONTENT: ChirpContent = {
   isReport: false,
   place: null,
   newsRef: null,
+  correction: null,
+  eventIds: [],
 };
 
-export function contentOf({ text, hashtags, mentionIds, topics, isReport, place, newsRef }: Chirp): ChirpContent {
-  return { text, hashtags, mentionIds, topics, isReport, place, newsRef };
+export function contentOf(chirp: Chirp): ChirpContent {
+  const { text, hashtags, mentionIds, topics, isReport, place, newsRef, correction = null, eventIds = [] } = chirp;
+  return { text, hashtags, mentionIds, topics, isReport, place, newsRef, correction, eventIds };
 }
 
 /** The fields that turn a Chirp into a placeholder, which keeps its counts and its place in a thread. */

@@ -3,7 +3,17 @@ import { TARGET_NOUNS } from '@/domain/moderation/target';
 import type { Notification, NotificationTargetType } from './notification';
 
 /** The switches in Settings. firestore/notifications.rules repeats them. */
-export const NOTIFICATION_SWITCHES = ['breaking', 'message', 'reply', 'mention', 'like', 'repost', 'follow'] as const;
+export const NOTIFICATION_SWITCHES = [
+  'breaking',
+  'coverage',
+  'correction',
+  'message',
+  'reply',
+  'mention',
+  'like',
+  'repost',
+  'follow',
+] as const;
 
 export type NotificationSwitch = (typeof NOTIFICATION_SWITCHES)[number];
 
@@ -34,6 +44,9 @@ const KINDS = {
   follow: { switch: 'follow', says: () => 'followed you' },
   message: { switch: 'message', renews: true, countedElsewhere: true, says: () => 'sent you a message' },
   breaking: { switch: 'breaking', rationed: true, grouped: true, says: () => 'Breaking news' },
+  coverage: { switch: 'coverage', rationed: true, grouped: true, says: () => 'New on an event you follow' },
+  correction: { switch: 'correction', says: () => 'corrected a Chirp you responded to' },
+  resolved: { switch: 'correction', says: () => 'gave the all-clear on a report' },
   hidden: { switch: null, says: (noun) => `Moderators hid your ${noun}` },
   restored: { switch: null, says: (noun) => `Moderators restored your ${noun}` },
 } satisfies Record<string, NotificationKind>;

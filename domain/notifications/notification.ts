@@ -1,3 +1,4 @@
+import type { Digest } from '@/domain/events/digest';
 import type { ReportReason } from '@/domain/moderation/report';
 import type { ReportTargetType } from '@/domain/moderation/target';
 import { DAY_MS } from '@/domain/time';
@@ -27,6 +28,8 @@ export interface Notification {
   path: string | null;
   /** Why moderators hid the target. */
   reason: ReportReason | null;
+  /** What is new on a followed event. */
+  digest?: Digest;
   read: boolean;
   createdAt: number;
 }

@@ -1,14 +1,17 @@
+import type { Bundle } from '@/domain/bundle';
 import type { Chirp } from '@/domain/chirps/chirp';
 import { chirpMarks } from '@/domain/chirps/marks';
 import { type ChirpDocument, isAdmitted } from '@/domain/chirps/submission';
 import { chunk, distinct, MAX_IN_VALUES } from '@/domain/collections';
+import { likePath, repostPath } from '@/domain/marks';
 import { Refusal } from '@/domain/refusal';
 import { selectViewerId } from '@/lib/account/sessionSlice';
 import type { Documents } from '@/lib/firebase/documents';
+import { selectIsMarked } from '@/lib/marks/marks';
 import { ensureUsers } from '@/lib/people/users';
 import { bundleReceived } from '@/lib/store/actions';
-import { selectChirp } from '@/lib/store/entities';
-import type { AppThunk } from '@/lib/store/store';
+import { receive, selectChirp } from '@/lib/store/entities';
+import type { AppThunk, RootState } from '@/lib/store/store';
 
 const MARK_KINDS = [
   { collection: 'likes', owner: 'userId', target: 'targetId' },
@@ -57,6 +60,27 @@ export const storeChirps =
       dispatch(ensureUsers(chirps.map(({ authorId }) => authorId))),
     ]);
     if (viewerId === selectViewerId(getState())) dispatch(bundleReceived({ chirps, marks }, askedAt));
+  };
+
+/** A new count may or may not include a like or repost that the viewer has made since the held one, so that one stays. */
+function selectWithHeldCounts(state: RootState, chirp: Chirp): Chirp {
+  const held = selectChirp(state, chirp.id) ?? chirp;
+  const sourceFor = (pathOf: typeof likePath): Chirp => {
+    const path = pathOf(selectViewerId(state), chirp.id);
+    return Boolean(state.marks[path]?.counted) === selectIsMarked(state, path) ? chirp : held;
+  };
+  return { ...chirp, likeCount: sourceFor(likePath).likeCount, repostCount: sourceFor(repostPath).repostCount };
+}
+
+/** `receive`, for an answer whose Chirps come without the viewer's marks. */
+export const receiveUnmarked =
+  <Answer extends { bundle: Bundle }>(request: Promise<Answer>): AppThunk<Promise<Answer>> =>
+  (dispatch, getState) => {
+    const withHeldCounts = request.then((answer) => {
+      const chirps = answer.bundle.chirps?.map((chirp) => selectWithHeldCounts(getState(), chirp));
+      return { ...answer, bundle: { ...answer.bundle, chirps } };
+    });
+    return dispatch(receive(withHeldCounts));
   };
 
 /** Fetches and stores one Chirp. Resolves to whether there is one. */

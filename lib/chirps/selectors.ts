@@ -10,6 +10,7 @@ import { distinct } from '@/domain/collections';
 import { likePath, repostPath } from '@/domain/marks';
 import { hashtagsIn } from '@/domain/text/spans';
 import { selectViewerId } from '@/lib/account/sessionSlice';
+import { withQueuedAmendments } from '@/lib/events/queued';
 import { selectIsMarked } from '@/lib/marks/marks';
 import { isOfKind, type OutboxEntry } from '@/lib/outbox/entry';
 import { selectOutbox } from '@/lib/outbox/outboxSlice';
@@ -40,10 +41,11 @@ function selectIsDeletedHere(state: RootState, id: string): boolean {
   );
 }
 
-/** A Chirp as the viewer should see it, with their own posts and deletions applied before the server has them. */
+/** A Chirp as the viewer should see it, with their own posts, amendments and deletions applied at once. */
 export function selectShownChirp(state: RootState, id: string): Chirp | undefined {
   const stored = selectChirp(state, id);
-  if (stored) return selectIsDeletedHere(state, id) ? asDeleted(stored) : stored;
+  if (stored)
+    return selectIsDeletedHere(state, id) ? asDeleted(stored) : withQueuedAmendments(stored, selectOutbox(state));
   const queued = selectQueuedChirp(state, id);
   return queued && asChirp(queued, selectViewerId(state));
 }

@@ -28,7 +28,7 @@ const repliesTo = (chirpId: string): Filters => [
 ];
 
 /** Whether the viewer has a like or repost that the stored counts don't show yet, and so a new count might. */
-function selectHasUncountedMark(state: RootState, chirpId: string): boolean {
+export function selectHasUncountedMark(state: RootState, chirpId: string): boolean {
   return chirpMarkPaths(selectViewerId(state), chirpId).some(
     (path) => state.marks[path]?.counted !== selectIsMarked(state, path),
   );

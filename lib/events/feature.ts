@@ -1,3 +1,9 @@
 import type { AppFeature } from '@/lib/store/appFeature';
 
-export const events: AppFeature = {};
+import { correctionCourier, resolutionCourier } from './amendments';
+import { voteCourier, watchOwnVotes } from './voteDelivery';
+
+export const events: AppFeature = {
+  couriers: { vote: voteCourier, correction: correctionCourier, resolution: resolutionCourier },
+  watch: watchOwnVotes,
+};

@@ -1,11 +1,10 @@
 import { distinct } from '@/domain/collections';
 import { type Notification, NOTIFICATIONS_PAGE_SIZE } from '@/domain/notifications/notification';
 import type { NotifiedItems } from '@/domain/notifications/calls';
-import { selectViewerId } from '@/lib/account/sessionSlice';
-import { DOCUMENT_ID, type QuerySpec, type Stop, storedTime } from '@/lib/firebase/documents';
-import { receive } from '@/lib/store/entities';
+import { receiveUnmarked } from '@/lib/chirps/loading';
+import { DOCUMENT_ID, type QuerySpec, storedTime } from '@/lib/firebase/documents';
 import type { AppThunk } from '@/lib/store/store';
-import type { Page } from '@/lib/store/usePages';
+import type { LiveSource } from '@/lib/store/useLivePages';
 
 export function newestFirst(uid: string, after?: Notification): QuerySpec {
   return {
@@ -20,11 +19,6 @@ export function newestFirst(uid: string, after?: Notification): QuerySpec {
   };
 }
 
-/** The entry after which the next page starts, or null if this page is the last. */
-export function cursorAfter(page: readonly Notification[]): Notification | null {
-  return page[NOTIFICATIONS_PAGE_SIZE - 1] ?? null;
-}
-
 export function itemsNamedBy(entries: readonly Notification[]): NotifiedItems {
   const targets = (type: Notification['targetType']): string[] =>
     distinct(entries.filter(({ targetType }) => targetType === type).map(({ targetId }) => targetId));
@@ -35,49 +29,19 @@ export function itemsNamedBy(entries: readonly Notification[]): NotifiedItems {
   };
 }
 
-/** Asks even for what the store holds, since a Chirp may have been deleted or hidden since. */
-const loadItemsOf =
-  (entries: readonly Notification[]): AppThunk<Promise<void>> =>
-  async (dispatch, _getState, { call }) => {
-    if (entries.length > 0) await dispatch(receive(call('getNotifiedItems', itemsNamedBy(entries))));
-  };
-
-export const loadOlder =
-  (after: Notification): AppThunk<Promise<Page<Notification, Notification>>> =>
-  async (dispatch, getState, { documents }) => {
-    const items = await documents.list<Notification>(newestFirst(selectViewerId(getState()), after));
-    await dispatch(loadItemsOf(items));
-    return { items, cursor: cursorAfter(items) };
-  };
-
-/** Calls back with the newest page at each change, in order, once it is ready to draw. */
-export const watchNewest =
-  (onPage: (page: Notification[]) => void, onError: (error: unknown) => void): AppThunk<Stop> =>
-  (dispatch, getState, { documents }) => {
-    let stopped = false;
-    let shown: Notification[] = [];
-    let turn = Promise.resolve();
-
-    async function show(page: Notification[]): Promise<void> {
-      const isNew = (entry: Notification): boolean =>
-        !shown.some(({ id, createdAt }) => id === entry.id && createdAt === entry.createdAt);
-      await dispatch(loadItemsOf(page.filter(isNew)));
-      shown = page;
-      if (!stopped) onPage(page);
-    }
-
-    const stopWatching = documents.watchList<Notification>(
-      newestFirst(selectViewerId(getState())),
-      (page) => {
-        turn = turn.then(() => show(page)).catch((error: unknown) => (stopped ? undefined : onError(error)));
-      },
-      onError,
-    );
-    return () => {
-      stopped = true;
-      stopWatching();
-    };
-  };
+/** Asks even for items that the store holds, since a Chirp may have been corrected, deleted or hidden since. */
+export const entriesOf = (uid: string): LiveSource<Notification, Notification> => ({
+  query: (after) => newestFirst(uid, after),
+  prepare:
+    (entries, previous) =>
+    async (dispatch, _getState, { call }) => {
+      const added = entries.filter(
+        (entry) => !previous.some(({ id, createdAt }) => id === entry.id && createdAt === entry.createdAt),
+      );
+      if (added.length > 0) await dispatch(receiveUnmarked(call('getNotifiedItems', itemsNamedBy(added))));
+      return entries;
+    },
+});
 
 /** A failure needs no word: the entries stay unread, and are marked at the next look. */
 export const markRead =

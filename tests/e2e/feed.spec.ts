@@ -194,7 +194,7 @@ test('the Breaking banner arrives live without moving the list, and stays dismis
   await expect.poll(() => topOf(page, 'Entry 10.')).toBe(before);
 
   await banner.getByRole('link').click();
-  await expect(page.getByTestId('news-article')).toHaveCount(4);
+  await expect(page.getByTestId('news-article')).toHaveCount(5);
   await page.goBack();
   await expect.poll(() => topOf(page, 'Entry 10.')).toBe(before);
   await dismiss.click();

@@ -51,11 +51,15 @@ export const deleteChirp: Callable<'deleteChirp'> = {
     }),
 };
 
+function withCorrection({ text, correction }: ChirpContent): string {
+  return correction ? `${text}\n\nCorrection: ${correction.text}` : text;
+}
+
 /** What a Chirp says or said, for as long as the server keeps it. */
 async function textForStaff({ db, clock }: ServerContext, chirp: Chirp): Promise<string | null> {
-  if (chirp.status === 'visible') return chirp.text;
+  if (chirp.status === 'visible') return withCorrection(chirp);
   const copy = await readCopy(db, chirp.id);
-  return copy && (copy.expiresAt ?? Infinity) > clock.now() ? copy.content.text : null;
+  return copy && (copy.expiresAt ?? Infinity) > clock.now() ? withCorrection(copy.content) : null;
 }
 
 export const moderatedChirp: Moderated = {

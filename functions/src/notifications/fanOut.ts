@@ -1,4 +1,4 @@
-import { FieldPath, type Transaction, type WhereFilterOp } from 'firebase-admin/firestore';
+import { FieldPath, type Firestore, type Query, type Transaction, type WhereFilterOp } from 'firebase-admin/firestore';
 
 import { MINUTE_MS } from '@/domain/time';
 import { inPages, readDoc, readQuery } from '@/functions/src/core/documents';
@@ -11,10 +11,17 @@ const PEOPLE_PER_PAGE = 100;
 export const PEOPLE_PER_STEP = 500;
 const STALLED_AFTER_MS = 2 * MINUTE_MS;
 
-/** The people behind the documents of `collection` that match `where`. */
+interface Match {
+  field: string;
+  op: WhereFilterOp;
+  value: string | string[];
+}
+
+/** The people behind the documents of `collection` that match. */
 export interface Audience {
   collection: string;
-  where: { field: string; op: WhereFilterOp; value: string | string[] };
+  where: Match;
+  and?: Match;
   /** The field that holds the person's id, or null if that is the document's own. */
   personField: string | null;
 }
@@ -39,12 +46,15 @@ export function startFanOut({ db, clock }: ServerContext, tx: Transaction, notic
   });
 }
 
+export function queryOf(db: Firestore, { collection, where, and }: Audience): Query {
+  const query = db.collection(collection).where(where.field, where.op, where.value);
+  return and ? query.where(and.field, and.op, and.value) : query;
+}
+
 /** Resolves to the cursor to go on from, or to null at the audience's end. */
 async function tellNextPeople(ctx: ServerContext, { notice, audience, cursor }: FanOut): Promise<string | null> {
-  const { collection, where, personField } = audience;
-  const everyone = ctx.db
-    .collection(collection)
-    .where(where.field, where.op, where.value)
+  const { personField } = audience;
+  const everyone = queryOf(ctx.db, audience)
     .orderBy(FieldPath.documentId())
     .select(...(personField ? [personField] : []));
 

@@ -1,6 +1,7 @@
 import { logger } from 'firebase-functions/logger';
 import pMap from 'p-map';
 
+import { type EventUpdate, hasHeard, withUpdate } from '@/domain/events/digest';
 import { NOTIFICATION_KINDS, whatHappened } from '@/domain/notifications/kinds';
 import { type Notification, notificationId, NOTIFICATIONS_KEPT_MS } from '@/domain/notifications/notification';
 import type { Lens, Subject } from '@/domain/people/lens';
@@ -28,26 +29,36 @@ export interface Notice
   headline?: string;
   /** The outlet that wrote the headline. Someone who has muted it gets the push without. */
   headlineBy?: string;
+  /** Gathers in the one entry with this `id`, which pushes again only once it has been read. */
+  update?: EventUpdate;
 }
 
-function entryFields(notice: Notice, userId: string, at: number): object {
-  const { type, targetType, targetId, path, actorId = null, reason = null } = notice;
+function entryFields(notice: Notice, userId: string, at: number, earlier: Notification | undefined): object {
+  const { type, targetType, targetId, path, update, actorId = null, reason = null } = notice;
   const read = NOTIFICATION_KINDS[type].countedElsewhere ?? false;
   const times = { createdAt: new Date(at), expiresAt: new Date(at + NOTIFICATIONS_KEPT_MS) };
-  return { userId, type, actorId, targetType, targetId, path, reason, read, ...times };
+  const gathered = update && { digest: withUpdate(earlier, update) };
+  return { userId, type, actorId, targetType, targetId, path, reason, read, ...times, ...gathered };
+}
+
+function isNews({ type, update }: Notice, at: number, earlier: Notification | undefined): boolean {
+  if (!earlier) return true;
+  return update
+    ? !hasHeard(earlier.digest, update)
+    : Boolean(NOTIFICATION_KINDS[type].renews) && earlier.createdAt < at;
 }
 
 /** Writes the entries that are missing, and resolves to the people who are then due a push. */
 function addEntries(ctx: ServerContext, notice: Notice, userIds: readonly string[]): Promise<string[]> {
-  const { renews, rationed } = NOTIFICATION_KINDS[notice.type];
+  const { rationed } = NOTIFICATION_KINDS[notice.type];
   const at = Math.floor(notice.at ?? ctx.clock.now());
   const entries = ctx.db.collection('notifications');
 
   return ctx.db.runTransaction(async (tx) => {
     const stored = await tx.getAll(...userIds.map((uid) => entries.doc(notificationId(uid, notice.id))));
-    const earlier = stored.filter(({ exists }) => exists).map((snapshot) => fromStored<Notification>(snapshot));
-    const told = new Set(earlier.filter(({ createdAt }) => !renews || createdAt >= at).map(({ userId }) => userId));
-    const untold = userIds.filter((uid) => !told.has(uid));
+    const found = stored.filter(({ exists }) => exists).map((snapshot) => fromStored<Notification>(snapshot));
+    const earlier = new Map(found.map((entry) => [entry.userId, entry]));
+    const untold = userIds.filter((uid) => isNews(notice, at, earlier.get(uid)));
     const allowances = rationed
       ? await Promise.all(
           untold.map((uid) => readAllowance(ctx, tx, { uid, act: 'newsPush', itemId: `${notice.id}@${at}` })),
@@ -56,8 +67,9 @@ function addEntries(ctx: ServerContext, notice: Notice, userIds: readonly string
 
     const due: string[] = [];
     for (const [index, uid] of untold.entries()) {
-      tx.set(entries.doc(notificationId(uid, notice.id)), entryFields(notice, uid, at));
-      if (allowances[index]?.retryAt) continue;
+      tx.set(entries.doc(notificationId(uid, notice.id)), entryFields(notice, uid, at, earlier.get(uid)));
+      const stillUnread = notice.update && earlier.get(uid)?.read === false;
+      if (stillUnread || allowances[index]?.retryAt) continue;
       allowances[index]?.spend();
       due.push(uid);
     }

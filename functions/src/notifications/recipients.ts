@@ -19,7 +19,7 @@ export async function willingRecipients(
   { type, actorId, subject }: Notice,
   userIds: readonly string[],
 ): Promise<Map<string, Lens>> {
-  const others = userIds.filter((uid) => uid !== actorId);
+  const others = userIds.filter((uid) => uid !== actorId && uid !== subject?.authorId);
   const [standings, settings, circles] = await Promise.all([
     readByPerson<Standing>(ctx, 'accounts', others),
     readByPerson<NotificationSettings>(ctx, 'notificationSettings', others),

@@ -1,6 +1,7 @@
 import { addMute } from '@/dev/harness/mutes';
 import { addDirectChat, addGroup, addMessage, readChat } from '@/dev/harness/chat';
 import { addChirp, addLike, addRepost, submitChirp } from '@/dev/harness/chirps';
+import { addEvent, addEventFollow, addVote } from '@/dev/harness/events';
 import { addBlock, addFollow } from '@/dev/harness/members';
 import { addReport } from '@/dev/harness/moderation';
 import { addBreakingCluster } from '@/dev/harness/notifications';
@@ -95,6 +96,21 @@ async function notifications({ ctx, db, call }: World) {
   await addBreakingCluster(ctx, 'storm');
 }
 
+async function events({ ctx, call, settle }: World) {
+  await addEvent(ctx, 'flood');
+  await Promise.all([addEventFollow(ctx, LEAVER, 'flood'), addEventFollow(ctx, 'friend', 'flood')]);
+  for (const [authorId, voterId, id] of [
+    [LEAVER, 'friend', 'sighting'],
+    ['friend', LEAVER, 'friendsSighting'],
+  ]) {
+    await addChirp(ctx, { id, authorId, text: 'The harbourside is flooded', townId: BRISTOL });
+    await addVote(ctx, voterId, id, 'confirm');
+  }
+  await settle();
+  await call(LEAVER, 'correctChirp', { chirpId: 'sighting', text: PERSONAL });
+  await call(LEAVER, 'resolveReport', { chirpId: 'sighting' });
+}
+
 async function moderation({ ctx, call, settle }: World) {
   await changeStaffRole(ctx, 'grant', PERSONAL);
   await addReport(ctx, LEAVER, { targetType: 'chirp', targetId: 'friends' }, { note: PERSONAL });
@@ -105,7 +121,7 @@ async function moderation({ ctx, call, settle }: World) {
 
 /** Has one person use every feature. A feature that stores anything about a person adds its step here. */
 export async function liveAFullLife(world: World) {
-  for (const step of [account, people, chirps, chat, stories, reels, notifications, moderation]) {
+  for (const step of [account, people, chirps, chat, stories, reels, notifications, events, moderation]) {
     await step(world);
     await world.settle();
   }

@@ -64,6 +64,7 @@ it('leaves nothing of a person who used every feature, but for what is listed', 
   expect(distinct([...world.media.files.keys()].map((key) => key.split('/')[0]))).toEqual(['friend']);
   expect(await world.read('users/friend')).toMatchObject({ followerCount: 0, followingCount: 0 });
   expect(await world.read('chirps/friends')).toMatchObject({ likeCount: 0, replyCount: 0, repostCount: 0 });
+  expect(await world.read('chirps/friendsSighting')).toMatchObject({ confirmCount: 0 });
 });
 
 it('ends a suspended account’s sign-in, profile and handle at once, and can be repeated', async () => {

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { type Notification, NOTIFICATIONS_PAGE_SIZE } from '@/domain/notifications/notification';
 import type { Lens } from '@/domain/people/lens';
 import { groupEntries } from '@/lib/notifications/rows';
-import { withNewestPage } from '@/lib/notifications/useEntries';
+import { withNewestPage } from '@/lib/store/useLivePages';
 import { aChirp, aCluster, aUser } from '@/tests/support/samples';
 
 import { anEntry } from './samples';
@@ -67,13 +67,16 @@ it('leaves no hole, however many entries arrive between two looks', () => {
   fc.assert(
     fc.property(fc.array(fc.nat(2 * NOTIFICATIONS_PAGE_SIZE), { minLength: 1 }), (arrivals) => {
       const all: Notification[] = [];
-      let held: ReturnType<typeof withNewestPage> | null = null;
+      let held: ReturnType<typeof withNewestPage<Notification>> | null = null;
       for (const count of arrivals) {
         for (let n = 0; n < count; n++) all.unshift(anEntry(`e${all.length}`, { createdAt: all.length }));
-        held = withNewestPage(held, all.slice(0, NOTIFICATIONS_PAGE_SIZE));
+        held = withNewestPage(held, {
+          items: all.slice(0, NOTIFICATIONS_PAGE_SIZE),
+          cursor: all[NOTIFICATIONS_PAGE_SIZE - 1] ?? null,
+        });
       }
-      const older = held!.anchor ? all.slice(all.indexOf(held!.anchor) + 1) : [];
-      expect([...held!.entries, ...older].map(({ id }) => id).join()).toBe(all.map(({ id }) => id).join());
+      const older = held!.cursor ? all.slice(all.indexOf(held!.cursor) + 1) : [];
+      expect([...held!.items, ...older].map(({ id }) => id).join()).toBe(all.map(({ id }) => id).join());
     }),
   );
 });

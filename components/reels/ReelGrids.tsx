@@ -1,3 +1,6 @@
+import { reelSubject } from '@/domain/reels/reel';
+import { useLens } from '@/lib/mutes/useLens';
+import { selectReel } from '@/lib/store/entities';
 import { useIsFocused } from 'expo-router';
 import { type ReactElement, useEffect, useEffectEvent, useMemo } from 'react';
 import { View } from 'react-native';
@@ -66,6 +69,11 @@ function ReelGrid({ loader, shows, header, empty }: ReelGridProps): ReactElement
 
 export function AuthorReels({ userId, header }: { userId: string; header?: ReactElement }): ReactElement {
   const own = useAppSelector(selectViewerId) === userId;
+  const lens = useLens();
+  const shows = (state: RootState, id: string): boolean => {
+    const reel = selectReel(state, id);
+    return !!reel && selectIsListed(state, id) && lens(reelSubject(reel));
+  };
   const empty = (
     <EmptyState
       icon="movie-open-outline"
@@ -76,7 +84,7 @@ export function AuthorReels({ userId, header }: { userId: string; header?: React
     </EmptyState>
   );
   return (
-    <ReelGrid loader={useMemo(() => reelsBy(userId), [userId])} shows={selectIsListed} header={header} empty={empty} />
+    <ReelGrid loader={useMemo(() => reelsBy(userId), [userId])} shows={shows} header={header} empty={empty} />
   );
 }
 

@@ -1,3 +1,4 @@
+import { selectOutbox } from '@/lib/outbox/outboxSlice';
 import { isInForce, mutePath } from '@/domain/mutes/mute';
 import { SECOND_MS } from '@/domain/time';
 import { amendAccount } from '@/lib/account/session';
@@ -12,6 +13,9 @@ import { selectMutes } from './mutes';
 
 /** It looks at the clock rather than setting one long timer, since timers stand still while a device sleeps. */
 export const ENDS_CHECKED_EVERY_MS = 2 * SECOND_MS;
+
+const REFUSED = 'Couldn’t save that change to your mutes.';
+const UNSENT = 'Couldn’t reach Wrenwire. Your mutes hold on this device, and will be sent later.';
 
 const muteCourier: Courier<'mute'> = {
   deliver:
@@ -33,13 +37,11 @@ const muteCourier: Courier<'mute'> = {
       const { [id]: _replaced, ...others } = circle.mutes ?? {};
       dispatch(amendAccount({ circle: { ...circle, mutes: mute ? { ...others, [id]: mute } : others } }));
     },
-  // One that only failed stays queued, and so in force here, until the server can be reached.
   gaveUp:
     ({ id, state }) =>
     (dispatch, _getState, { outbox }) => {
-      if (state !== 'refused') return;
-      outbox.discard(id);
-      dispatch(toastError('Couldn’t save that change to your mutes.'));
+      if (state === 'refused') outbox.discard(id);
+      dispatch(toastError(state === 'refused' ? REFUSED : UNSENT));
     },
 };
 
@@ -68,4 +70,12 @@ const endMutesOnTime =
     };
   };
 
-export const mutes: AppFeature = { couriers: { mute: muteCourier }, watch: endMutesOnTime };
+export const mutes: AppFeature = {
+  couriers: { mute: muteCourier },
+  watch: () => (dispatch, getState, { outbox }) => {
+    // No screen offers a Retry for these, so each start is one.
+    const unsent = selectOutbox(getState()).find(({ kind }) => kind === 'mute');
+    if (unsent) outbox.retry(unsent.id);
+    return dispatch(endMutesOnTime());
+  },
+};

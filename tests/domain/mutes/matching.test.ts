@@ -119,6 +119,7 @@ describe('what is typed', () => {
   test.each([
     ['word', '  Heavy \n rain ', 'word', 'Heavy rain'],
     ['word', '#Rain', 'hashtag', 'rain'],
+    ['word', '# 1', 'word', '# 1'],
     ['word', '#1 fan', 'word', '#1 fan'],
     ['word', 'https://herald.example/a', 'source', 'herald.example'],
     ['hashtag', ' ＃Rain ', 'hashtag', 'rain'],

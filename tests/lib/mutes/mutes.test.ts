@@ -52,6 +52,19 @@ test('one made offline outlasts a restart', async () => {
   await waitFor(() => expect(seesRain(restarted)).toBe(false));
 });
 
+test('one that could not be sent still holds, and is sent at the next start', async () => {
+  const database = memoryDatabase();
+  const payload = { id: 'm0', mute: { ...RAIN, id: 'm0', until: null } };
+  const failed = { state: 'failed', failures: 3, refusal: null, queuedAt: 0 } as const;
+  await createTestApp({ database }).runtime.local.writeOutbox({ id: 'w', lane: 'mutes', kind: 'mute', payload, ...failed });
+
+  const app = createTestApp({ database, calls });
+  await waitFor(() => expect(seesRain(app)).toBe(false));
+  app.dispatch(mutes.watch!('viewer'))();
+  await sent(app);
+  expect(app.runtime.documents.merge).toHaveBeenCalledTimes(1);
+});
+
 test('a refused one is undone and reported', async () => {
   const app = createTestApp({ documents: { merge: () => Promise.reject(new Refusal('permission-denied', 'No.')) } });
   app.dispatch(setMute(RAIN, 'day'));

@@ -45,11 +45,18 @@ export function SettingsScreen(): ReactElement {
             detail="Choose what reaches you"
             href={routes.notificationSettings}
           />
+          <MenuRow
+            icon="timeline-clock-outline"
+            color="mint"
+            title="Followed events"
+            detail="Stories you get updates about"
+            href={routes.followedEvents}
+          />
         </Group>
         <Group title="Safety">
           <MenuRow
             icon="volume-off"
-            color="mint"
+            color="violet"
             title="Mutes"
             detail="Words, hashtags, people and news sources"
             href={routes.mutes}

@@ -25,7 +25,9 @@ import { FocusedChirp } from './FocusedChirp';
 import { ThreadAncestors } from './ThreadAncestors';
 import { ThreadReplyBox } from './ThreadReplyBox';
 
-const NONE_TO_SHOW = <EmptyState icon="chat-outline" title="No replies to show" message="Blocks and mutes hide replies too." />;
+const NONE_TO_SHOW = (
+  <EmptyState icon="chat-outline" title="No replies to show" message="Blocks and mutes hide replies too." />
+);
 
 const renderReply = ({ item }: { item: string }): ReactElement => <ChirpRow chirpId={item} inThread="reply" />;
 
@@ -63,7 +65,13 @@ function Thread({ chirp }: { chirp: Chirp }): ReactElement {
         keyExtractor={(id) => id}
         ListHeaderComponent={header}
         skeleton={<RowsSkeleton rows={Math.min(chirp.replyCount, 4)} />}
-        empty={pages.items.length > 0 ? NONE_TO_SHOW : <EmptyState icon="chat-outline" title="No replies yet" message={open ? 'Be the first to reply.' : ''} />}
+        empty={
+          pages.items.length > 0 ? (
+            NONE_TO_SHOW
+          ) : (
+            <EmptyState icon="chat-outline" title="No replies yet" message={open ? 'Be the first to reply.' : ''} />
+          )
+        }
       />
       {/* Compose may have changed the draft while it was in front, so the box then reads it anew. */}
       {open && <ThreadReplyBox key={String(inFront)} parent={chirp} onSent={setSentId} />}

@@ -83,7 +83,8 @@ export function WhySheet({ row, onDone }: { row: FeedRow; onDone(): void }): Rea
       {factors && (
         <>
           <Txt variant="row" color="soft">
-            This feed ranks the last {FEED_WINDOW_MS / HOUR_MS} hours by score: these four numbers multiplied, and nothing else.
+            This feed ranks the last {FEED_WINDOW_MS / HOUR_MS} hours by score: these four numbers multiplied, and
+            nothing else.
           </Txt>
           <Sum factors={factors} author={author} />
           <Txt variant="meta" color="faint">

@@ -83,9 +83,7 @@ export function AuthorReels({ userId, header }: { userId: string; header?: React
       {own && <Button small title="Post a Reel" href={routes.newReel()} />}
     </EmptyState>
   );
-  return (
-    <ReelGrid loader={useMemo(() => reelsBy(userId), [userId])} shows={shows} header={header} empty={empty} />
-  );
+  return <ReelGrid loader={useMemo(() => reelsBy(userId), [userId])} shows={shows} header={header} empty={empty} />;
 }
 
 const isStillSaved = (state: RootState, id: string): boolean =>

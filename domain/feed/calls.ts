@@ -30,7 +30,7 @@ const sharedFields = {
   /** The `loadedAt` of the list on show. What arrived after it is new, and leads the first page. */
   newSince: timeSchema.optional(),
   /**
-   * Asks for no rows, but for `newCount` and the placeholders of those of these Chirps that are deleted or hidden. As a
+   * Asks for no rows, but for `newCount` and those of these Chirps that are withdrawn or may have changed. As a
    * function of its own, this would need a second copy of the pool.
    */
   check: z.object({ chirpIds: z.array(idSchema).max(SAVED_LISTS.length * SAVED_ROWS) }).optional(),

@@ -1,6 +1,7 @@
+import { receiveUnmarked } from '@/lib/chirps/loading';
 import { FEED_WINDOW_MS } from '@/domain/feed/ranking';
 import { type FeedSection, SAVED_LISTS } from '@/domain/feed/row';
-import { receive, selectChirp } from '@/lib/store/entities';
+import { selectChirp } from '@/lib/store/entities';
 import type { AppThunk, RootState } from '@/lib/store/store';
 
 import { selectSavedList } from './savedRowsSlice';
@@ -17,7 +18,7 @@ const check =
   (section: FeedSection, postedAfter: number, newSince?: number): AppThunk<Promise<number | null>> =>
   (dispatch, getState, { call }) => {
     const chirpIds = selectSavedChirpIds(getState(), postedAfter);
-    return dispatch(receive(call('readFeed', { section, newSince, check: { chirpIds } }))).then(
+    return dispatch(receiveUnmarked(call('readFeed', { section, newSince, check: { chirpIds } }))).then(
       ({ newCount }) => newCount,
       () => null,
     );

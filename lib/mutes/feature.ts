@@ -72,10 +72,12 @@ const endMutesOnTime =
 
 export const mutes: AppFeature = {
   couriers: { mute: muteCourier },
-  watch: () => (dispatch, getState, { outbox }) => {
-    // No screen offers a Retry for these, so each start is one.
-    const unsent = selectOutbox(getState()).find(({ kind }) => kind === 'mute');
-    if (unsent) outbox.retry(unsent.id);
-    return dispatch(endMutesOnTime());
-  },
+  watch:
+    () =>
+    (dispatch, getState, { outbox }) => {
+      // No screen offers a Retry for these, so each start is one.
+      const unsent = selectOutbox(getState()).find(({ kind }) => kind === 'mute');
+      if (unsent) outbox.retry(unsent.id);
+      return dispatch(endMutesOnTime());
+    },
 };

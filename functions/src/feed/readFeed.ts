@@ -6,7 +6,7 @@ import { newInFollowing, selectFollowing } from './following';
 import { forYouStart, newForYou, selectForYou } from './forYou';
 import { pageContents } from './pageContents';
 import { startReading } from './reading';
-import { readPlaceholders } from './withdrawn';
+import { readChangeable, readPlaceholders } from './withdrawn';
 
 const FIND_NEW = { forYou: newForYou, following: newInFollowing };
 
@@ -20,7 +20,9 @@ export const readFeed: Callable<'readFeed'> = {
     const loadedAt = reading.now;
     if (request.check) {
       const arrivals = FIND_NEW[request.section](reading, request.newSince ?? loadedAt, PAGE_SIZE + 1);
-      const chirps = await readPlaceholders(ctx.db, reading.pool, request.check.chirpIds);
+      const { chirpIds } = request.check;
+      const updates = [readPlaceholders, readChangeable].map((read) => read(ctx.db, reading.pool, chirpIds));
+      const chirps = (await Promise.all(updates)).flat();
       return { rows: [], bundle: { chirps }, next: null, loadedAt, newCount: arrivals.length };
     }
     const { picks, next } =

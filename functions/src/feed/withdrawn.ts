@@ -1,3 +1,5 @@
+import { distinct } from '@/domain/collections';
+import { canChange } from '@/domain/events/report';
 import type { Firestore } from 'firebase-admin/firestore';
 
 import type { Chirp } from '@/domain/chirps/chirp';
@@ -27,4 +29,14 @@ export async function readPlaceholders(db: Firestore, pool: Pool, ids: readonly 
   const withStatus = (status: string): Promise<Chirp[]> =>
     readAmong(db.collection('chirps').where('status', '==', status), doubtful);
   return (await Promise.all(['removed', 'hidden'].map(withStatus))).flat();
+}
+
+/** Those of a device's saved Chirps that may have gained a correction, answers or an all-clear, as they stand now. */
+export async function readChangeable(db: Firestore, pool: Pool, ids: readonly string[]): Promise<Chirp[]> {
+  const chirps = distinct(ids.map((id) => pool.posts.get(id))).filter(canChange);
+  const withdrawn = await readJustWithdrawn(
+    db,
+    chirps.map(({ id }) => id),
+  );
+  return chirps.map((chirp) => withdrawn.get(chirp.id) ?? chirp);
 }

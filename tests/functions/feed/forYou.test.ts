@@ -158,3 +158,11 @@ test.each([
 ])('%j is refused as bad input', async (input) => {
   await expect(page(input as never)).rejects.toMatchObject({ code: 'invalid-argument' });
 });
+
+test('a check brings a saved report up to date, and leaves plain Chirps out', async () => {
+  await load(chirp('plain', 5), chirp('report', 5, { isReport: true }));
+  await page(FOR_YOU);
+  await world.db.doc('chirps/report').update({ confirmCount: 2, ...touched() });
+  const { bundle } = await page({ ...FOR_YOU, check: { chirpIds: ['plain', 'report'] } });
+  expect(bundle.chirps).toMatchObject([{ id: 'report', confirmCount: 2 }]);
+});

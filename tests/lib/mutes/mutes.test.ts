@@ -56,7 +56,13 @@ test('one that could not be sent still holds, and is sent at the next start', as
   const database = memoryDatabase();
   const payload = { id: 'm0', mute: { ...RAIN, id: 'm0', until: null } };
   const failed = { state: 'failed', failures: 3, refusal: null, queuedAt: 0 } as const;
-  await createTestApp({ database }).runtime.local.writeOutbox({ id: 'w', lane: 'mutes', kind: 'mute', payload, ...failed });
+  await createTestApp({ database }).runtime.local.writeOutbox({
+    id: 'w',
+    lane: 'mutes',
+    kind: 'mute',
+    payload,
+    ...failed,
+  });
 
   const app = createTestApp({ database, calls });
   await waitFor(() => expect(seesRain(app)).toBe(false));

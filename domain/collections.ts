@@ -9,3 +9,8 @@ export function chunk<Item>(items: readonly Item[], size: number): Item[][] {
 export function distinct<Item>(items: Iterable<Item | null | undefined>): Item[] {
   return [...new Set(items)].filter((item): item is Item => item !== null && item !== undefined);
 }
+
+/** Looks up a key that someone else chose. With `record[key]`, "constructor" would be found in every record. */
+export function ownValue<Value>(record: Record<string, Value>, key: string): Value | undefined {
+  return Object.hasOwn(record, key) ? record[key] : undefined;
+}

@@ -3,6 +3,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Conversation } from '@/domain/chat/conversation';
 import type { History } from '@/domain/chat/history';
 import { NO_RECEIPT, type Receipt } from '@/domain/chat/receipt';
+import { ownValue } from '@/domain/collections';
 import { rootReducer } from '@/lib/store/rootReducer';
 
 /** All that the device holds of one chat. */
@@ -47,21 +48,23 @@ const slice = createSlice({
   reducers: {
     /** Whatever has come from the server meanwhile is newer, and stays. */
     chatsRestored(state, { payload }: PayloadAction<Chat[]>) {
-      for (const chat of payload) state.byId[chat.conversation.id] ??= chat;
+      for (const chat of payload) {
+        if (!ownValue(state.byId, chat.conversation.id)) state.byId[chat.conversation.id] = chat;
+      }
       state.restored = true;
     },
     conversationReceived({ byId }, { payload }: PayloadAction<{ conversation: Conversation; uid: string }>) {
       const { conversation, uid } = payload;
       if (!conversation.memberIds.includes(uid)) return;
       const { id, revision, joinedAt } = conversation;
-      const held = byId[id];
+      const held = ownValue(byId, id);
       // Someone who was removed and added again starts afresh.
       if (!held || held.conversation.joinedAt[uid] !== joinedAt[uid])
         byId[id] = { conversation, history: null, revision, receipts: {}, progress: NO_RECEIPT };
       else if (JSON.stringify(held.conversation) !== JSON.stringify(conversation)) held.conversation = conversation;
     },
     chatChanged({ byId }, { payload: { id, ...changes } }: PayloadAction<{ id: string } & Partial<Chat>>) {
-      const chat = byId[id];
+      const chat = ownValue(byId, id);
       if (chat) Object.assign(chat, changes);
     },
     chatRemoved(state, { payload }: PayloadAction<string>) {
@@ -90,4 +93,4 @@ export const {
 } = slice.actions;
 
 export const selectChatsState: (state: object) => ChatsState = slice.selectSlice;
-export const selectChat = (state: object, id: string): Chat | undefined => selectChatsState(state).byId[id];
+export const selectChat = (state: object, id: string): Chat | undefined => ownValue(selectChatsState(state).byId, id);

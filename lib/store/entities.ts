@@ -2,6 +2,7 @@ import { combineReducers, type Reducer } from '@reduxjs/toolkit';
 
 import type { Bundle } from '@/domain/bundle';
 import type { Chirp } from '@/domain/chirps/chirp';
+import { ownValue } from '@/domain/collections';
 import type { NewsCluster } from '@/domain/news/news';
 import type { User } from '@/domain/people/user';
 import type { Reel } from '@/domain/reels/reel';
@@ -30,10 +31,11 @@ export const entitiesReducer = combineReducers({
   reels: byId((bundle) => bundle.reels),
 });
 
-export const selectUser = (state: RootState, id: string): User | undefined => state.entities.users[id];
-export const selectChirp = (state: RootState, id: string): Chirp | undefined => state.entities.chirps[id];
-export const selectCluster = (state: RootState, id: string): NewsCluster | undefined => state.entities.clusters[id];
-export const selectReel = (state: RootState, id: string): Reel | undefined => state.entities.reels[id];
+export const selectUser = (state: RootState, id: string): User | undefined => ownValue(state.entities.users, id);
+export const selectChirp = (state: RootState, id: string): Chirp | undefined => ownValue(state.entities.chirps, id);
+export const selectCluster = (state: RootState, id: string): NewsCluster | undefined =>
+  ownValue(state.entities.clusters, id);
+export const selectReel = (state: RootState, id: string): Reel | undefined => ownValue(state.entities.reels, id);
 
 /** Stores the bundle of an answer that has just been asked for: `dispatch(receive(call('name', input)))`. */
 export const receive =
@@ -52,10 +54,10 @@ export const restoreBundle =
     const { entities, marks } = getState();
     dispatch(
       bundleReceived({
-        users: saved.users?.filter(({ id }) => !entities.users[id]),
-        chirps: saved.chirps?.filter(({ id }) => !entities.chirps[id]),
-        clusters: saved.clusters?.filter(({ id }) => !entities.clusters[id]),
-        reels: saved.reels?.filter(({ id }) => !entities.reels[id]),
+        users: saved.users?.filter(({ id }) => !ownValue(entities.users, id)),
+        chirps: saved.chirps?.filter(({ id }) => !ownValue(entities.chirps, id)),
+        clusters: saved.clusters?.filter(({ id }) => !ownValue(entities.clusters, id)),
+        reels: saved.reels?.filter(({ id }) => !ownValue(entities.reels, id)),
         marks: Object.fromEntries(Object.entries(saved.marks ?? {}).filter(([path]) => !marks[path])),
       }),
     );

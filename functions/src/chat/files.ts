@@ -7,6 +7,7 @@ import { Refusal } from '@/domain/refusal';
 import { HOUR_MS } from '@/domain/time';
 import { readDoc } from '@/functions/src/core/documents';
 import type { Callable, Change, ServerContext } from '@/functions/src/core/feature';
+import { hasHolder } from '@/functions/src/media/holders';
 import { removeMedia } from '@/functions/src/media/removals';
 
 import { requireMembership } from './conversations';
@@ -25,15 +26,11 @@ export async function filesAreAllowed({ media }: ServerContext, message: Message
   return files.every((file) => file && file.bytes <= MAX_MEDIA_BYTES.chat);
 }
 
-export async function isFileInUse({ db }: ServerContext, key: string): Promise<boolean> {
+export function isFileInUse({ db }: ServerContext, key: string): Promise<boolean> {
   const queries = [db.collectionGroup('messages'), db.collection(WITHHELD)].flatMap((holders) =>
-    FILE_FIELDS.map((field) => holders.where(field, '==', key).limit(1)),
+    FILE_FIELDS.map((field) => holders.where(field, '==', key)),
   );
-  // One moment's view, since hiding and restoring move a key from one collection to the other.
-  const answers = await db.runTransaction((tx) => Promise.all(queries.map((query) => tx.get(query))), {
-    readOnly: true,
-  });
-  return answers.some(({ empty }) => !empty);
+  return hasHolder(db, queries);
 }
 
 /** Deletes the files that a write let go of. As a trigger, it covers every way in which a message can lose them. */

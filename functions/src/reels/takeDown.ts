@@ -8,6 +8,7 @@ import { fromStored } from '@/domain/stored';
 import { deleteMatching, inPages, readDoc } from '@/functions/src/core/documents';
 import type { Callable, Moderated, ServerContext } from '@/functions/src/core/feature';
 import { touched } from '@/functions/src/core/tally';
+import { hasHolder } from '@/functions/src/media/holders';
 import { queueRemoval } from '@/functions/src/media/removals';
 
 /** Reels and comments are taken down alike. Their documents stay, for the counters; their content moves out. */
@@ -138,14 +139,8 @@ export async function eraseReels(ctx: ServerContext, uid: string): Promise<void>
 
 export const usesFile =
   (field: 'videoKey' | 'thumbKey') =>
-  async ({ db }: ServerContext, key: string): Promise<boolean> => {
-    const holders = [
+  ({ db }: ServerContext, key: string): Promise<boolean> =>
+    hasHolder(db, [
       db.collection('reels').where(field, '==', key),
       db.collection(WITHHELD).where(`content.${field}`, '==', key),
-    ];
-    // At one moment, since a key moves between the two.
-    const answers = await db.runTransaction((tx) => Promise.all(holders.map((query) => tx.get(query.limit(1)))), {
-      readOnly: true,
-    });
-    return answers.some(({ empty }) => !empty);
-  };
+    ]);

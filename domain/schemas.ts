@@ -14,6 +14,10 @@ export const topicSchema = z.enum(TOPICS);
 /** A time in milliseconds that a Firestore timestamp can hold. */
 export const timeSchema = z.number().min(0).max(Date.UTC(9999, 0));
 
+/** The last document of a newest-first page. It carries its time, since it may be gone when the next is asked for. */
+export const datedCursorSchema = z.object({ createdAt: timeSchema, id: idSchema });
+export type DatedCursor = z.infer<typeof datedCursorSchema>;
+
 export const noInputSchema = z.object({});
 export type NoInput = z.infer<typeof noInputSchema>;
 

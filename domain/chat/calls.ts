@@ -1,12 +1,12 @@
 import { z } from 'zod';
 
 import { MAX_CHARS } from '@/domain/limits';
-import { idSchema, textSchema } from '@/domain/schemas';
+import { idSchema, plainIdSchema, textSchema } from '@/domain/schemas';
 
 import { type Conversation, GROUP_FULL, GROUP_SIZE } from './conversation';
 import type { MessageRef } from './message';
 
-export const groupNameSchema = textSchema(MAX_CHARS.groupName, 'Give the group a name.').transform((name) =>
+const groupNameSchema = textSchema(MAX_CHARS.groupName, 'Give the group a name.').transform((name) =>
   name.replace(/\s+/g, ' '),
 );
 
@@ -16,7 +16,7 @@ const chatSchema = z.object({ conversationId: idSchema });
 export const startDirectChatSchema = z.object({ userId: idSchema });
 export const createGroupSchema = z.object({
   // Made on the device, so that a repeat is harmless. With no underscore, it cannot take a direct chat's place.
-  conversationId: z.string().regex(/^[A-Za-z0-9]{8,64}$/, 'That is not a valid id.'),
+  conversationId: plainIdSchema.min(8, 'That is not a valid id.'),
   name: groupNameSchema,
   userIds: userIdsSchema,
 });

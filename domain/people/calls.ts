@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { Bundle } from '@/domain/bundle';
-import { idSchema, type NoInput } from '@/domain/schemas';
+import { type DatedCursor, datedCursorSchema, idSchema, type NoInput } from '@/domain/schemas';
 
 const MAX_HANDLE_INPUT = 100;
 
@@ -9,12 +9,7 @@ export const getProfileSchema = z.object({ handle: z.string().max(MAX_HANDLE_INP
 
 export const otherPersonSchema = z.object({ userId: idSchema });
 
-const tieCursorSchema = z.object({ seconds: z.uint32(), nanoseconds: z.uint32().lt(1e9), id: idSchema });
-
-/** The last follow or block of a page, by its exact time: it may be gone when the next page is asked for. */
-export type TieCursor = z.infer<typeof tieCursorSchema>;
-
-export const listBlockedSchema = z.object({ cursor: tieCursorSchema.nullable() });
+export const listBlockedSchema = z.object({ cursor: datedCursorSchema.nullable() });
 
 export const listFollowsSchema = listBlockedSchema.extend({
   userId: idSchema,
@@ -30,7 +25,7 @@ export interface People {
 }
 
 export interface PeoplePage extends People {
-  cursor: TieCursor | null;
+  cursor: DatedCursor | null;
 }
 
 declare module '@/domain/calls' {

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { Bundle } from '@/domain/bundle';
 import { MAX_CHARS } from '@/domain/limits';
 import { MAX_VIDEO_SEC } from '@/domain/media/limits';
-import { idSchema, plainIdSchema, textSchema, timeSchema, topicSchema } from '@/domain/schemas';
+import { datedCursorSchema, plainIdSchema, textSchema, topicSchema } from '@/domain/schemas';
 import { TOPICS } from '@/domain/topics';
 
 import type { ReelComment } from './reel';
@@ -13,7 +13,7 @@ export const MAX_SERVED_REELS = 2000;
 
 export const byIdSchema = z.object({ id: plainIdSchema });
 
-export const reelFormSchema = z.object({
+const reelFormSchema = z.object({
   caption: textSchema(MAX_CHARS.caption),
   topics: z.array(topicSchema).max(TOPICS.length),
 });
@@ -30,7 +30,7 @@ export const recommendReelsSchema = z.object({
   rewatch: z.boolean(),
 });
 
-const cursorSchema = z.object({ createdAt: timeSchema, id: idSchema }).nullable();
+const cursorSchema = datedCursorSchema.nullable();
 export const pageOfSchema = byIdSchema.extend({ cursor: cursorSchema });
 export const savedReelsSchema = z.object({ cursor: cursorSchema });
 

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 
-import type { FollowSide, PeoplePage, TieCursor } from '@/domain/people/calls';
+import type { FollowSide, PeoplePage } from '@/domain/people/calls';
+import type { DatedCursor } from '@/domain/schemas';
 import { receive } from '@/lib/store/entities';
 import { useAppSelector } from '@/lib/store/hooks';
 import type { AppThunk } from '@/lib/store/store';
@@ -8,15 +9,15 @@ import type { Page, PageLoader } from '@/lib/store/usePages';
 
 import { selectBlockedIds } from './blocks';
 
-const toPage = ({ ids, cursor }: PeoplePage): Page<string, TieCursor> => ({ items: ids, cursor });
+const toPage = ({ ids, cursor }: PeoplePage): Page<string, DatedCursor> => ({ items: ids, cursor });
 
 export const followsLoader =
-  (userId: string, side: FollowSide): PageLoader<string, TieCursor> =>
+  (userId: string, side: FollowSide): PageLoader<string, DatedCursor> =>
   (cursor) =>
   async (dispatch, _getState, { call }) =>
     toPage(await dispatch(receive(call('listFollows', { userId, side, cursor }))));
 
-export const loadBlocked: PageLoader<string, TieCursor> =
+export const loadBlocked: PageLoader<string, DatedCursor> =
   (cursor) =>
   async (dispatch, _getState, { call }) =>
     toPage(await dispatch(receive(call('listBlocked', { cursor }))));

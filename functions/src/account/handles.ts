@@ -1,12 +1,19 @@
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 
 import { changeHandleSchema } from '@/domain/account/calls';
-import { handleTaken } from '@/domain/account/handle';
+import { handleProblem, handleTaken, normalizeHandle } from '@/domain/account/handle';
 import type { User } from '@/domain/people/user';
 import { Refusal } from '@/domain/refusal';
 import { readDoc } from '@/functions/src/core/documents';
 import type { Callable } from '@/functions/src/core/feature';
 import { touched } from '@/functions/src/core/tally';
+
+/** Who has a handle, however it was typed. */
+export async function ownerOfHandle(db: Firestore, typed: string): Promise<string | null> {
+  const handle = normalizeHandle(typed);
+  const claim = handleProblem(handle) ? null : await readDoc<{ uid: string }>(db, `handles/${handle}`);
+  return claim?.uid ?? null;
+}
 
 /** Read inside the transaction that claims it, so that of two people racing for a handle exactly one gets it. */
 export async function requireFreeHandle(db: Firestore, tx: Transaction, handle: string): Promise<void> {

@@ -1,11 +1,12 @@
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 
 import type { Standing } from '@/domain/account/account';
-import { handleProblem, normalizeHandle } from '@/domain/account/handle';
+import { normalizeHandle } from '@/domain/account/handle';
 import { type AccountRecord, findAccountSchema, setBadgeSchema, setSuspendedSchema } from '@/domain/moderation/calls';
 import type { User } from '@/domain/people/user';
 import { Refusal } from '@/domain/refusal';
 import { noInputSchema } from '@/domain/schemas';
+import { ownerOfHandle } from '@/functions/src/account/handles';
 import { readDoc } from '@/functions/src/core/documents';
 import type { Callable, ServerContext } from '@/functions/src/core/feature';
 import { touched } from '@/functions/src/core/tally';
@@ -15,10 +16,9 @@ import { logAction, readAuditPage } from './audit';
 type Account = Omit<AccountRecord, 'history'>;
 
 export async function requireOwnerOf(db: Firestore, typedHandle: string): Promise<string> {
-  const handle = normalizeHandle(typedHandle);
-  const claim = handleProblem(handle) === null ? await readDoc<{ uid: string }>(db, `handles/${handle}`) : null;
-  if (!claim) throw new Refusal('not-found', `Nobody has the handle @${handle}.`);
-  return claim.uid;
+  const uid = await ownerOfHandle(db, typedHandle);
+  if (!uid) throw new Refusal('not-found', `Nobody has the handle @${normalizeHandle(typedHandle)}.`);
+  return uid;
 }
 
 async function readAccount(db: Firestore, uid: string, tx?: Transaction): Promise<Account> {

@@ -1,17 +1,10 @@
-import type { Firestore } from 'firebase-admin/firestore';
-
-import { handleProblem, normalizeHandle } from '@/domain/account/handle';
 import { blockPath } from '@/domain/marks';
 import { getProfileSchema } from '@/domain/people/calls';
+import { ownerOfHandle } from '@/functions/src/account/handles';
 import { readDoc } from '@/functions/src/core/documents';
 import type { Callable } from '@/functions/src/core/feature';
 
 import { bundlePeople, readPeople } from './readPeople';
-
-export async function ownerOfHandle(db: Firestore, typed: string): Promise<string | null> {
-  const handle = normalizeHandle(typed);
-  return handleProblem(handle) ? null : ((await readDoc<{ uid?: string }>(db, `handles/${handle}`))?.uid ?? null);
-}
 
 export const getProfile: Callable<'getProfile'> = {
   access: 'member',

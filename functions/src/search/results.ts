@@ -7,11 +7,11 @@ import { clusterSubject } from '@/domain/feed/subject';
 import { PAGE_SIZE } from '@/domain/limits';
 import type { NewsCluster } from '@/domain/news/news';
 import { searchSchema } from '@/domain/search/calls';
+import { ownerOfHandle } from '@/functions/src/account/handles';
 import { bundleChirps } from '@/functions/src/chirps/bundle';
 import { readDocs } from '@/functions/src/core/documents';
 import type { Callable } from '@/functions/src/core/feature';
 import { readLens } from '@/functions/src/people/circle';
-import { ownerOfHandle } from '@/functions/src/people/profile';
 import { bundlePeople, listable, readPeople } from '@/functions/src/people/readPeople';
 
 import { CHIRP_INDEX, NEWS_INDEX, PEOPLE_INDEX } from './indexes';

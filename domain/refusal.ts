@@ -1,14 +1,11 @@
 /** The callable protocol's codes for a request that is wrong or not allowed. */
-export const REFUSAL_CODES = [
-  'invalid-argument',
-  'permission-denied',
-  'not-found',
-  'already-exists',
-  'failed-precondition',
-  'resource-exhausted',
-] as const;
-
-export type RefusalCode = (typeof REFUSAL_CODES)[number];
+export type RefusalCode =
+  | 'invalid-argument'
+  | 'permission-denied'
+  | 'not-found'
+  | 'already-exists'
+  | 'failed-precondition'
+  | 'resource-exhausted';
 
 /** A refusal as plain data, for documents and the store. */
 export interface RefusalReason {

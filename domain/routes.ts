@@ -41,3 +41,8 @@ export const routes = {
   privacy: '/legal/privacy',
   guidelines: '/legal/guidelines',
 } as const;
+
+/** Whether a path from a link or a push stays inside the app: `//host` and `/\host` would lead out of it. */
+export function isAppPath(path: unknown): path is string {
+  return typeof path === 'string' && /^\/(?![/\\])/.test(path);
+}

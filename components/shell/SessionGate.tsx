@@ -2,7 +2,7 @@ import { Redirect, useGlobalSearchParams, useUnstableGlobalHref } from 'expo-rou
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
-import { routes } from '@/domain/routes';
+import { isAppPath, routes } from '@/domain/routes';
 import { endSession, loadAccount } from '@/lib/account/session';
 import { selectPhase } from '@/lib/account/sessionSlice';
 import { selectIsOnline } from '@/lib/store/deviceSlice';
@@ -13,9 +13,6 @@ import { LaunchScreen } from './LaunchScreen';
 import { MessageScreen } from './MessageScreen';
 
 type Stage = 'signedOut' | 'onboarding' | 'member';
-
-/** A path inside the app: `//host` and `/\host` would lead out of it. */
-const APP_PATH = /^\/(?![/\\])/;
 
 function Unreachable(): ReactElement {
   const dispatch = useAppDispatch();
@@ -42,7 +39,7 @@ function MoveOn({ from, to }: { from: Stage; to: Stage }): ReactElement {
   const endedOnPurpose = useAppSelector((state) => state.session.endedOnPurpose);
   // Read once: the address changes while this is still mounted.
   const [wanted] = useState(from === 'member' ? !endedOnPurpose && here : next);
-  const destination = typeof wanted === 'string' && APP_PATH.test(wanted) ? wanted : routes.feed;
+  const destination = isAppPath(wanted) ? wanted : routes.feed;
   if (to === 'member') return <Redirect href={destination} />;
   const pathname = to === 'signedOut' ? routes.signIn : routes.onboarding;
   return <Redirect href={{ pathname, params: destination === routes.feed ? {} : { next: destination } }} />;

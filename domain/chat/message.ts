@@ -9,7 +9,7 @@ export const TYPING_LASTS_MS = 5 * SECOND_MS;
 export const TYPING_EVERY_MS = 3 * SECOND_MS;
 
 /** What the server writes into a group's history when the group changes. */
-export const GROUP_EVENTS = ['created', 'renamed', 'added', 'removed', 'left'] as const;
+const GROUP_EVENTS = ['created', 'renamed', 'added', 'removed', 'left'] as const;
 
 export type GroupEvent = (typeof GROUP_EVENTS)[number];
 export type SentKind = 'text' | 'image' | 'video' | 'voice' | 'chirpShare' | 'reelShare';

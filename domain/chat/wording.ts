@@ -21,7 +21,7 @@ export function summaryOf({ kind, status, text = '' }: Pick<Message, 'kind' | 's
 }
 
 /** "Ada", "Ada and Ben", "Ada and 2 others". */
-export function listOfNames([first = '', ...rest]: readonly string[]): string {
+function listOfNames([first = '', ...rest]: readonly string[]): string {
   if (rest.length === 0) return first;
   return `${first} and ${rest.length === 1 ? rest[0] : `${rest.length} others`}`;
 }

@@ -24,7 +24,7 @@ export interface Reel {
 }
 
 export const REELS_PER_PAGE = 12;
-export const MAX_REEL_TAGS = 15;
+const MAX_REEL_TAGS = 15;
 
 /** An upload that has neither finished nor failed by then was abandoned. */
 export const ABANDONED_AFTER_MS = 30 * MINUTE_MS;

@@ -1,6 +1,7 @@
 import { pairOf } from '@/domain/chat/conversation';
 import type { MessageBody } from '@/domain/chat/message';
 import { routes } from '@/domain/routes';
+import { foldText } from '@/domain/search/fold';
 import { selectViewerId } from '@/lib/account/sessionSlice';
 import { selectIsOnline } from '@/lib/store/deviceSlice';
 import type { AppThunk, RootState } from '@/lib/store/store';
@@ -11,12 +12,11 @@ import { selectChatSubtitle } from './preview';
 import { selectChatIds, selectChatTitle, selectIsFrozen } from './selectors';
 import { sendMessage } from './sendMessage';
 
-const folded = (text: string): string => text.normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase().trim();
-
 /** The chats that can be written to, and whose name or handle holds the query. */
 export function selectChatsNamed(state: RootState, query: string): string[] {
+  const wanted = foldText(query).trim();
   const namesOf = (id: string): string => `${selectChatTitle(state, id)} ${selectChatSubtitle(state, id)}`;
-  return selectChatIds(state).filter((id) => !selectIsFrozen(state, id) && folded(namesOf(id)).includes(folded(query)));
+  return selectChatIds(state).filter((id) => !selectIsFrozen(state, id) && foldText(namesOf(id)).includes(wanted));
 }
 
 /** Direct chats that don't exist yet are all made first, so that after a failure nothing has been sent. */

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback } from 'react';
 
 import { distinct } from '@/domain/collections';
 import { PAGE_SIZE } from '@/domain/limits';
@@ -8,18 +8,12 @@ import { selectFollowingIds } from '@/lib/people/follows';
 import { ensureUsers } from '@/lib/people/users';
 import { findPeople } from '@/lib/search/findPeople';
 import { useAppSelector } from '@/lib/store/hooks';
+import { useDebounced } from '@/lib/store/useDebounced';
 import { type PageLoader, type Pages, usePages } from '@/lib/store/usePages';
-
-const TYPING_PAUSE_MS = 200;
 
 /** Whom the viewer follows, or once they type, whoever matches. */
 export function usePeopleChoices(typed: string): Pages<string> {
-  const [query, setQuery] = useState('');
-  useEffect(() => {
-    const timer = setTimeout(() => setQuery(typed.trim()), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [typed]);
-
+  const query = useDebounced(typed.trim());
   const pages = usePages(
     useCallback<PageLoader<string, number>>(
       (cursor) => async (dispatch, getState) => {

@@ -1,5 +1,6 @@
 import { notificationId } from '@/domain/notifications/notification';
 import type { PushPayload } from '@/domain/notifications/push';
+import { isAppPath } from '@/domain/routes';
 import { goTo } from '@/lib/device/navigation';
 import { onPushTapped } from '@/lib/device/notifications';
 import type { Stop } from '@/lib/firebase/documents';
@@ -11,8 +12,6 @@ import { syncThisDevice } from './device';
 import { markRead } from './entries';
 import { selectUnread } from './unreadSlice';
 
-const APP_PATH = /^\/(?![/\\])/;
-
 /** A push that was already on its way can reach whoever signs in next. */
 function isEntryOf(uid: string, id: unknown): id is string {
   return typeof id === 'string' && id.startsWith(notificationId(uid, ''));
@@ -21,7 +20,7 @@ function isEntryOf(uid: string, id: unknown): id is string {
 const openTapped =
   (uid: string, { notificationId: id, path }: Record<string, unknown>): AppThunk =>
   (dispatch) => {
-    if (!isEntryOf(uid, id) || typeof path !== 'string' || !APP_PATH.test(path)) return;
+    if (!isEntryOf(uid, id) || !isAppPath(path)) return;
     dispatch(markRead([id]));
     goTo(path);
   };

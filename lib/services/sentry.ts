@@ -4,7 +4,7 @@ import Constants from 'expo-constants';
 export { captureException } from '@sentry/react-native';
 
 /** Keeps the kind of error and its stack. Messages, addresses and extras can all quote a person's text, place or token. */
-export function withoutPersonalData({
+function withoutPersonalData({
   request,
   user,
   extra,

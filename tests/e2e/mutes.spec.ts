@@ -173,6 +173,10 @@ test('a source is muted by a pasted link, and its story stays in another outletâ
   const card = page.getByRole('article').filter({ hasText: second.domain });
   await expect(card).toContainText(second.title);
   await expect(shown(page, first.title)).toBeHidden();
+  await card.getByRole('link').click();
+  await expect(page.getByTestId('news-article')).toHaveCount(1);
+  for (const text of [first.title, first.domain]) await expect(shown(page, text)).toBeHidden();
+  await page.goBack();
   await card.getByRole('button', { name: 'More about this story' }).click();
   await press(page, `Mute ${second.domain}`);
   await press(page, 'Mute');

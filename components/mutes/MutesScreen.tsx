@@ -69,7 +69,7 @@ export function MutesScreen(): ReactElement {
   const count = useAppSelector((state) => selectMutes(state).length);
   return (
     <Page title="Mutes">
-      <PageHeader title="Mutes" subtitle="Only you can see this list" backTo={routes.settings}>
+      <PageHeader title="Mutes" subtitle="Private to you" backTo={routes.settings}>
         <Button small icon="plus" title="Add" label="Add a mute" className="mr-1" onPress={openNewMute} />
       </PageHeader>
       <ScrollView contentContainerClassName="gap-6 px-4 pb-8 pt-2">

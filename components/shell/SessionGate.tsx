@@ -1,4 +1,4 @@
-import { Redirect, useGlobalSearchParams, useUnstableGlobalHref } from 'expo-router';
+import { Redirect, useRoute, useUnstableGlobalHref } from 'expo-router';
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
@@ -35,7 +35,8 @@ function Unreachable(): ReactElement {
 /** Sends someone to the stage that they are at. The link that they came for travels along as `next`. */
 function MoveOn({ from, to }: { from: Stage; to: Stage }): ReactElement {
   const here = useUnstableGlobalHref();
-  const { next } = useGlobalSearchParams<{ next?: string }>();
+  // The search-parameter hooks decode a second time, which would cut `next` at an escaped "&".
+  const { next }: { next?: unknown } = useRoute().params ?? {};
   const endedOnPurpose = useAppSelector((state) => state.session.endedOnPurpose);
   // Read once: the address changes while this is still mounted.
   const [wanted] = useState(from === 'member' ? !endedOnPurpose && here : next);

@@ -3,8 +3,7 @@ import type { Page } from '@playwright/test';
 import { samplePath } from '@/dev/harness/media';
 
 import { expect, expectAccessible, goOffline, goOnline, test } from './fixtures';
-
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+import { button } from './locators';
 
 async function signInThroughProvider(page: Page, choice: string | RegExp, from = 'Sign in') {
   const [provider] = await Promise.all([page.waitForEvent('popup'), button(page, from).click()]);

@@ -11,6 +11,7 @@ import { MINUTE_MS } from '@/domain/time';
 import { readQuery } from '@/functions/src/core/documents';
 
 import { test as base, expect, expectAccessible, goOffline, goOnline } from './fixtures';
+import { button } from './locators';
 
 interface Pair {
   ada: Member;
@@ -31,7 +32,6 @@ const test = base.extend<{ pair: Pair }>({
 });
 
 const box = (page: Page) => page.getByRole('textbox', { name: 'Message' });
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const bubble = (page: Page, text: string) =>
   page.getByTestId('message').filter({ has: page.getByText(text, { exact: true }) });
 const tick = (page: Page, text: string, name: string) => bubble(page, text).getByRole('img', { name, exact: true });

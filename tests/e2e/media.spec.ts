@@ -5,7 +5,8 @@ import type { Page } from '@playwright/test';
 import { pathOf, storedKeys } from '@/dev/media/disk';
 
 import { expect, goOffline, goOnline, test } from './fixtures';
-import { button, pickFromLibrary, shareStory, storiesOf } from './storySteps';
+import { button } from './locators';
+import { pickFromLibrary, shareStory, storiesOf } from './storySteps';
 
 /** How the browser draws a stored file. The test files are red above blue when upright. */
 function drawn(page: Page, url: string, mediaType: string) {

@@ -10,11 +10,10 @@ import { changeStaffRole } from '@/functions/src/moderation/role';
 import { buildConsole } from '@/scripts/support/consoleBundle';
 
 import { expect, expectAccessible, test } from './fixtures';
+import { press } from './locators';
 
 // `page` is the console; people's devices come from `open`.
 test.use({ viewport: DESKTOP });
-
-const press = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
 
 async function signInToConsole(page: Page, login: string, place = '') {
   await page.goto(`${CONSOLE_URL}/${place}`);

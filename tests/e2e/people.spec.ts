@@ -6,9 +6,7 @@ import { routes } from '@/domain/routes';
 import { readCircle } from '@/functions/src/people/circle';
 
 import { expect, expectAccessible, goOffline, goOnline, test } from './fixtures';
-
-const shown = (page: Page, text: string) => page.getByText(text).filter({ visible: true });
-const press = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
+import { press, shown } from './locators';
 
 test('check 10: a known handle is found in People, and Follow raises the follower count by 1', async ({
   member,

@@ -3,7 +3,8 @@ import type { Page } from '@playwright/test';
 import { addReel } from '@/dev/harness/reels';
 
 import { expect, expectAccessible, test } from './fixtures';
-import { button, pickFromLibrary } from './storySteps';
+import { button } from './locators';
+import { pickFromLibrary } from './storySteps';
 
 const current = (page: Page) => page.getByTestId('reel');
 const sourceOf = (page: Page) => current(page).locator('video').getAttribute('src');

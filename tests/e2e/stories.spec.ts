@@ -10,7 +10,8 @@ import { DAY_MS, MINUTE_MS } from '@/domain/time';
 import { runCall, runJob } from '@/functions/src/core/run';
 
 import { expect, expectAccessible, goOffline, test } from './fixtures';
-import { button, pickFromLibrary, shareStory, storiesOf } from './storySteps';
+import { button } from './locators';
+import { pickFromLibrary, shareStory, storiesOf } from './storySteps';
 
 const ring = (page: Page, name: string) => page.getByRole('link', { name });
 const place = (page: Page, name: string) => page.getByRole('img', { name });

@@ -6,8 +6,7 @@ import { readQuery } from '@/functions/src/core/documents';
 import type { ServerContext } from '@/functions/src/core/feature';
 
 import { expect } from './fixtures';
-
-export const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+import { button } from './locators';
 
 /** `file` is a sample's name, or a file made by the test. */
 export async function pickFromLibrary(page: Page, file: Parameters<FileChooser['setFiles']>[0]) {

@@ -3,34 +3,20 @@ import { View } from 'react-native';
 
 import { UserAvatar } from '@/components/people/UserAvatar';
 import { UserName } from '@/components/people/UserName';
-import { Icon } from '@/components/ui/Icon';
 import { Tap } from '@/components/ui/Tap';
 import { Txt } from '@/components/ui/Txt';
 import type { Chirp } from '@/domain/chirps/chirp';
 import { routes } from '@/domain/routes';
-import { type Topic, topicLabel } from '@/domain/topics';
 import { selectQueuedChirp } from '@/lib/chirps/selectors';
 import { fullTime } from '@/lib/format/time';
 import { useUser } from '@/lib/people/users';
 import { useAppSelector } from '@/lib/store/hooks';
-import { TOPIC_LOOK } from '@/lib/theme/topicLook';
 
 import { ChirpActions } from './ChirpActions';
 import { ChirpBody } from './ChirpBody';
 import { ChirpMenuButton } from './ChirpMenuButton';
 import { DeliveryState } from './DeliveryState';
-
-function TopicLink({ topic }: { topic: Topic }): ReactElement {
-  const { icon, color } = TOPIC_LOOK[topic];
-  return (
-    <Tap href={routes.topic(topic)} className="min-h-11 flex-row items-center gap-1">
-      <Icon name={icon} color={color} size={15} />
-      <Txt variant="small" weight="strong" color="soft">
-        {topicLabel(topic)}
-      </Txt>
-    </Tap>
-  );
-}
+import { TopicLink } from './TopicLink';
 
 /** The Chirp that a thread was opened for. */
 export function FocusedChirp({ chirp }: { chirp: Chirp }): ReactElement {

@@ -1,5 +1,5 @@
 import { isSameDay } from 'date-fns/isSameDay';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { StoryHeader } from '@/components/news/StoryHeader';
@@ -77,6 +77,8 @@ function TimelineHeading({ failed }: { failed: boolean }): ReactElement {
 /** One event: the story, and below it all that outlets and people have said of it. */
 export function Coverage({ event }: { event: NewsCluster }): ReactElement {
   const [filter, setFilter] = useState<TimelineFilter>('all');
+  const headerHeight = useRef(Infinity);
+  const [pastHeader, setPastHeader] = useState(false);
   const story = useRetoldStory(event);
   const pages = useTimeline(event, filter);
   const milestones = milestonesIn(pages.items, event);
@@ -98,8 +100,14 @@ export function Coverage({ event }: { event: NewsCluster }): ReactElement {
       skeleton={<RowsSkeleton rows={6} />}
       empty={EMPTY[filter]}
       end={filter === 'all' ? BEGINNING : undefined}
+      onScroll={({ nativeEvent }) => setPastHeader(nativeEvent.contentOffset.y > headerHeight.current)}
+      // Holding the rows in place while the story is being read would scroll it away at each arrival.
+      maintainVisibleContentPosition={{ disabled: !pastHeader }}
       ListHeaderComponent={
-        <View className="gap-3 px-4">
+        <View
+          className="gap-3 px-4"
+          onLayout={({ nativeEvent }) => void (headerHeight.current = nativeEvent.layout.height)}
+        >
           <StoryHeader story={story} />
           <CoverageFacts event={event} />
           <TimelineHeading failed={pages.error !== null} />

@@ -39,7 +39,7 @@ function FollowedEvent({ id }: { id: string }): ReactElement | null {
   const event = useRetoldStory(useAppSelector((state) => selectStory(state, id)));
   if (!event) return null;
   return (
-    <Card testID="followed-event" className="mx-4 mb-3 px-4 pb-2 pt-3">
+    <Card testID="followed-event" className="mx-4 my-1.5 px-4 pb-2 pt-3">
       <MuteGate compact key={id} subject={clusterSubject(event)}>
         <Tap href={routes.news(event.id)} className="min-h-11 gap-1">
           <SourceLine domain={event.domain} time={event.latestAt} />

@@ -38,7 +38,7 @@ export const TimelineRow = memo(function TimelineRow({
   return (
     <View testID="moment" className="pb-2">
       {opensDay && <DayHeading time={createdAt} />}
-      <View className="min-h-7 flex-row items-center gap-2.5 pl-3.5 pr-4 pt-2">
+      <View className="min-h-7 flex-row items-center gap-2.5 pb-0.5 pl-3.5 pr-4 pt-2">
         <Txt
           variant="row"
           weight="heavy"

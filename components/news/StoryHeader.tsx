@@ -1,24 +1,32 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 
+import { TopicLink } from '@/components/chirps/TopicLink';
 import { Button } from '@/components/ui/Button';
-import { Chip } from '@/components/ui/Chip';
 import { Txt } from '@/components/ui/Txt';
 import type { NewsCluster } from '@/domain/news/news';
 import { routes } from '@/domain/routes';
-import { topicLabel } from '@/domain/topics';
 import { fullTime } from '@/lib/format/time';
-import { TOPIC_LOOK } from '@/lib/theme/topicLook';
+import { loadArticle } from '@/lib/news/story';
+import { useLoad } from '@/lib/store/usePages';
 
 import { NewsFacts } from './NewsFacts';
 import { NewsPicture } from './NewsPicture';
 
 /** A story in its lead article's words, and what can be done with it. */
 export function StoryHeader({ story }: { story: NewsCluster }): ReactElement {
+  const { value: lead } = useLoad(useMemo(() => loadArticle(story.leadItemId), [story.leadItemId]));
   return (
     <View className="gap-3">
-      <NewsPicture url={story.imageUrl} className="aspect-[5/2] max-h-56 w-full rounded-2xl" />
-      <NewsFacts cluster={story} />
+      <NewsPicture url={story.imageUrl} className="aspect-[3/1] max-h-48 w-full rounded-2xl" />
+      <View className="-my-2.5 flex-row flex-wrap items-center gap-x-3">
+        <View className="max-w-full py-3">
+          <NewsFacts cluster={story} />
+        </View>
+        {story.topics.map((topic) => (
+          <TopicLink key={topic} topic={topic} />
+        ))}
+      </View>
       <Txt selectable variant="title" role="heading" aria-level={2} directionOf={story.title}>
         {story.title}
       </Txt>
@@ -26,20 +34,13 @@ export function StoryHeader({ story }: { story: NewsCluster }): ReactElement {
         <Txt variant="small" weight="strong">
           {story.domain}
         </Txt>
-        {` · ${story.itemCount > 1 ? 'updated ' : ''}${fullTime(story.latestAt)}`}
+        {` · ${fullTime(lead?.publishedAt ?? story.firstAt)}`}
       </Txt>
       {story.summary ? (
-        <Txt selectable variant="control" weight="plain" color="soft" directionOf={story.summary}>
+        <Txt selectable color="soft" directionOf={story.summary}>
           {story.summary}
         </Txt>
       ) : null}
-      {story.topics.length > 0 && (
-        <View className="flex-row flex-wrap gap-x-2">
-          {story.topics.map((topic) => (
-            <Chip key={topic} title={topicLabel(topic)} icon={TOPIC_LOOK[topic].icon} href={routes.topic(topic)} />
-          ))}
-        </View>
-      )}
       <View className="flex-row flex-wrap gap-2.5">
         <Button title="Open source" href={story.url} className="grow" />
         <Button

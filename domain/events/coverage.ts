@@ -2,7 +2,7 @@ import { markId } from '@/domain/marks';
 import type { NewsCluster } from '@/domain/news/news';
 
 /** A Chirp can cost four reads (itself, its author and the viewer's two marks), and a page must stay within 60. */
-export const COVERAGE_PAGE = { articles: 10, chirps: 10 } as const;
+export const COVERAGE_PAGE = { articles: 10, chirps: 9 } as const;
 
 /** `eventFollows/{userId}_{clusterId}`. It keeps the id that the event had then: a merge rewrites nobody's follow. */
 export interface EventFollow {

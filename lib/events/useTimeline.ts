@@ -5,6 +5,7 @@ import type { Chirp } from '@/domain/chirps/chirp';
 import { chirpSubject } from '@/domain/chirps/subject';
 import { COVERAGE_PAGE, idsOfEvent } from '@/domain/events/coverage';
 import { articleSubject, interleave, type Moment, shortestLane } from '@/domain/events/timeline';
+import { newestFirst } from '@/domain/feed/order';
 import type { NewsCluster, NewsItem } from '@/domain/news/news';
 import type { Lens } from '@/domain/people/lens';
 import type { Filters } from '@/lib/chirps/lists';
@@ -77,7 +78,7 @@ export function useTimeline(event: NewsCluster, filter: TimelineFilter): Pages<M
       (chirp) =>
         ['all', chirp.isReport ? 'reports' : 'chirps'].includes(filter) && !loaded.some((each) => each.id === chirp.id),
     );
-    return [...own, ...loaded].filter((moment) => selectIsShown(state, lens, moment));
+    return [...own, ...loaded].filter((moment) => selectIsShown(state, lens, moment)).sort(newestFirst);
   }, shallowEqual);
 
   const next = shortestLane(lanes)?.lane;

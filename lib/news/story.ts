@@ -1,4 +1,4 @@
-import type { NewsCluster } from '@/domain/news/news';
+import type { NewsCluster, NewsItem } from '@/domain/news/news';
 import { bundleReceived } from '@/lib/store/actions';
 import { selectCluster } from '@/lib/store/entities';
 import type { AppThunk, RootState } from '@/lib/store/store';
@@ -20,3 +20,8 @@ export const loadStory =
     dispatch(bundleReceived({ clusters: [cluster] }));
     return story;
   };
+
+export const loadArticle =
+  (id: string): AppThunk<Promise<NewsItem | null>> =>
+  (_dispatch, _getState, { documents }) =>
+    documents.get<NewsItem>(`newsItems/${id}`);

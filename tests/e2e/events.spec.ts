@@ -13,6 +13,7 @@ import { runCall } from '@/functions/src/core/run';
 import { expect, expectAccessible, goOffline, goOnline, test } from './fixtures';
 
 const IN_CARLISLE = { permissions: ['geolocation'], geolocation: { latitude: 54.895, longitude: -2.938 } };
+const TALL = { viewport: { width: 390, height: 1400 } };
 const SIGHTING = 'The Eden is over the embankment and Warwick Road is flooded';
 const HEADLINES = [
   'River Eden bursts embankment and floods Carlisle terraces',
@@ -35,7 +36,7 @@ async function scrollTo(page: Page, text: string) {
   }).toPass({ intervals: [50] });
 }
 
-test('a flood, from the first report to the all-clear @events', async ({ member, open, moveClock }) => {
+test('a flood, from the first report to the all-clear @events', async ({ member, open }) => {
   test.slow();
   const author = await open(await member(), routes.local, IN_CARLISLE);
   await test.step('a report is written offline', async () => {
@@ -46,17 +47,16 @@ test('a flood, from the first report to the all-clear @events', async ({ member,
     await author.getByRole('textbox', { name: 'Chirp text' }).fill(SIGHTING);
     await button(author, 'Post').click();
     await expect(row(author, SIGHTING)).toContainText('Will post when you’re back online');
-    // A device that is offline can't hear that the clock has moved, so its own is set ahead until it has posted.
+    // Only this device's clock moves, so that no news from the future is left for other tests.
     await author.clock.setSystemTime(Date.now() + 12 * MINUTE_MS);
     await goOnline(author);
     await expect(button(author, 'Mark resolved')).toBeVisible();
     await author.clock.setSystemTime(Date.now());
-    await moveClock(10 * MINUTE_MS);
   });
 
   await row(author, SIGHTING).getByText(SIGHTING).click();
   await expect(author).toHaveURL(/\/chirp\//);
-  const neighbour = await open(await member(), routes.local, IN_CARLISLE);
+  const neighbour = await open(await member(), routes.local, { ...IN_CARLISLE, ...TALL });
   const reposter = await open(await member(), new URL(author.url()).pathname);
   await test.step('a neighbour confirms it, and someone reposts it', async () => {
     await expect(row(neighbour, SIGHTING)).toContainText(/Written .*\d\d:\d\d · posted .*\d\d:\d\d/);
@@ -75,7 +75,7 @@ test('a flood, from the first report to the all-clear @events', async ({ member,
     await button(neighbour, 'Follow this event').click();
     await scrollTo(neighbour, 'Where it began');
     await expect(moment(neighbour, HEADLINES[0])).toContainText('First outlet');
-    await expect(moment(neighbour, SIGHTING)).toContainText('Before any outlet');
+    await expect(moment(neighbour, SIGHTING)).toContainText('Community report · Carlisle');
     await expect(neighbour.getByRole('checkbox', { name: 'I see it too, 1 person' })).toBeChecked();
   });
 
@@ -120,20 +120,26 @@ test('a timeline is live, drops what is blocked, hidden or deleted, and pages to
     server.db,
     legs.map((leg) => articleToLoad({ ...leg, clusterId: 'regatta' })),
   );
-  const page = await open(reader, routes.news('regatta'), { viewport: { width: 390, height: 1400 } });
+  const page = await open(reader, routes.news('regatta'), TALL);
   await expect(moment(page, 'Article leg13')).toBeVisible();
 
   const say = (authorId: string, text: string) => addChirp(server, { authorId, text, newsItemId: 'leg3' });
   const [hidden, chirpId] = await Promise.all([say(writer.id, 'Ahoy one'), say(writer.id, 'Ahoy two')]);
   await say(foe.id, 'Ahoy three');
   await expect(moment(page, 'Ahoy')).toHaveCount(3);
+  await expect(page.getByRole('heading', { name: 'Regatta under way' })).toBeInViewport();
   await moderatedChirp.hide(server, hidden);
   await runCall(server, writer.id, 'deleteChirp', { chirpId });
   await addBlock(server, foe.id, reader.id);
   await expect(moment(page, 'Ahoy')).toHaveCount(0);
 
   await scrollTo(page, 'Where it began');
-  await expect(moment(page, 'Article leg0')).toBeVisible();
+  const topOfFirst = async () => (await moment(page, 'Article leg0').boundingBox())?.y;
+  const before = await topOfFirst();
+  await bulkLoad(server.db, [articleToLoad({ id: 'finish', clusterId: 'regatta' })]);
+  await server.db.doc('clusters/regatta').update({ title: 'Regatta over' });
+  await expect(page.getByRole('heading', { name: 'Regatta over' })).toBeAttached();
+  await expect.poll(topOfFirst).toBe(before);
 });
 
 test('the coverage page, followed events and the authors’ sheets are accessible @a11y', async ({ server, open }) => {

@@ -8,11 +8,13 @@ import { View } from 'react-native';
 
 import { LoadFailure } from '@/components/shell/LoadFailure';
 import { PagedList } from '@/components/shell/PagedList';
+import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Page } from '@/components/ui/Page';
 import { PageHeader } from '@/components/ui/PageHeader';
 import { RowsSkeleton } from '@/components/ui/Skeleton';
 import type { Chirp } from '@/domain/chirps/chirp';
+import { routes } from '@/domain/routes';
 import { loadChirp } from '@/lib/chirps/loading';
 import { selectIsListedChirp, selectOriginalChirp } from '@/lib/chirps/selectors';
 import { useReplies } from '@/lib/chirps/thread';
@@ -94,7 +96,11 @@ export function ThreadScreen({ chirpId }: { chirpId: string }): ReactElement {
     }
     if (error) return <LoadFailure message={error} onRetry={retry} />;
     if (exists === undefined) return <RowsSkeleton rows={3} />;
-    return <EmptyState icon="feather" title="This Chirp doesn’t exist" message="Check the link, or go back." />;
+    return (
+      <EmptyState icon="feather" title="This Chirp doesn’t exist" message="Check the link, or go back.">
+        <Button small look="quiet" title="Go to Feed" href={routes.feed} />
+      </EmptyState>
+    );
   }
 
   return (

@@ -17,7 +17,7 @@ import { useAppSelector, useWatch } from '@/lib/store/hooks';
 import { useLoad } from '@/lib/store/usePages';
 
 const NO_STORY = (
-  <EmptyState icon="newspaper-remove" title="Story not found" message="Its link may be wrong or out of date.">
+  <EmptyState icon="newspaper-remove" title="News not found" message="Its link may be wrong or out of date.">
     <Button small look="quiet" title="Go to Feed" href={routes.feed} />
   </EmptyState>
 );

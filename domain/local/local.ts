@@ -21,5 +21,5 @@ export function isLocalTo(town: Point, place: Point | null | undefined): place i
 }
 
 export function describeDistance(km: number): string {
-  return km < 1 ? 'In town' : `${Math.round(km)} km away`;
+  return km < 1 ? 'In town' : `${Math.round(km)}\u00A0km\u00A0away`;
 }

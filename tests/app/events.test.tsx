@@ -79,7 +79,7 @@ describe('the coverage page', () => {
 
   test('says so when there is no such story', async () => {
     await renderScreen(<NewsScreen clusterId="nothing" />);
-    expect(await screen.findByText('Story not found')).toBeOnTheScreen();
+    expect(await screen.findByText('News not found')).toBeOnTheScreen();
   });
 });
 

@@ -75,5 +75,5 @@ test('Local and its picker are accessible, and its items are there offline @news
   await goOffline(page);
   await page.reload();
   await expect(page.getByText('Offline — showing saved items').filter({ visible: true })).toBeVisible();
-  await expect(page.getByTestId('local-item').first()).toContainText(/In town|km away/);
+  await expect(page.getByTestId('local-item').first()).toContainText(/In town|km\saway/);
 });

@@ -17,7 +17,7 @@ module.exports = {
     fontSize: mapValues(typeScale, (sizes) => sizes.map((size) => `${size}px`)),
     extend: {
       fontFamily: mapValues(fontFaces, (face) => [face, 'system-ui', 'sans-serif']),
-      maxWidth: { form: '460px', dialog: '440px', reading: '680px', grid: '1128px' },
+      maxWidth: { form: '460px', reading: '680px', grid: '1128px' },
     },
   },
 };

@@ -1,10 +1,14 @@
 import type { AccountView } from '@/domain/account/account';
 import type { Bundle } from '@/domain/bundle';
+import { distinct } from '@/domain/collections';
+import { newestBreaking } from '@/domain/feed/banner';
 import type { FeedRow } from '@/domain/feed/row';
 import { accountChanged, selectAccount } from '@/lib/account/sessionSlice';
 import type { QuickStorage } from '@/lib/device/quickStorage';
 import { selectListedRows, selectRowBundle } from '@/lib/feed/rows';
 import { rowsLoaded, selectSavedList } from '@/lib/feed/savedRowsSlice';
+import { dismissalsAdded, selectDismissals } from '@/lib/news/dismissals';
+import { selectLens } from '@/lib/people/lens';
 import { restoreBundle } from '@/lib/store/entities';
 import type { AppStore, RootState } from '@/lib/store/store';
 
@@ -15,12 +19,16 @@ interface FirstScreen {
   account: AccountView;
   rows: FeedRow[];
   bundles: Bundle[];
+  dismissals: string[] | null;
 }
 
 function selectFirstScreen(state: RootState): FirstScreen | null {
   const account = selectAccount(state);
   const rows = selectListedRows(state, selectSavedList(state, 'forYou').rows.slice(0, ROWS_ON_FIRST_SCREEN));
-  return account && { account, rows, bundles: rows.map((row) => selectRowBundle(state, row)) };
+  // With the banner's story, which would otherwise push the rows down a moment after they appear.
+  const clusters = distinct([newestBreaking(Object.values(state.entities.clusters), selectLens(state))]);
+  const bundles = [{ clusters }, ...rows.map((row) => selectRowBundle(state, row))];
+  return account && { account, rows, bundles, dismissals: selectDismissals(state) };
 }
 
 /**
@@ -35,6 +43,7 @@ export function keepFirstScreen({ dispatch, getState, subscribe, runtime }: AppS
     for (const bundle of [{ users: [kept.account.user] }, ...kept.bundles]) dispatch(restoreBundle(bundle));
     dispatch(accountChanged(kept.account));
     dispatch(rowsLoaded({ list: 'forYou', rows: kept.rows }));
+    if (kept.dismissals) dispatch(dismissalsAdded(kept.dismissals));
   }
 
   let timer: ReturnType<typeof setTimeout> | undefined;

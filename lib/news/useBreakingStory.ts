@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 import { distinct } from '@/domain/collections';
 import { newestBreaking } from '@/domain/feed/banner';
@@ -9,14 +9,14 @@ import type { QuerySpec, Stop } from '@/lib/firebase/documents';
 import { listenOnceLoaded } from '@/lib/firebase/keepListening';
 import { selectLens } from '@/lib/people/lens';
 import { bundleReceived } from '@/lib/store/actions';
-import { useAppSelector, useWatch } from '@/lib/store/hooks';
+import { useAppDispatch, useAppSelector, useWatch } from '@/lib/store/hooks';
 import type { AppThunk } from '@/lib/store/store';
 import { useNow } from '@/lib/store/useNow';
-import { useSavedValue } from '@/lib/store/useSavedValue';
+
+import { dismissBreaking, recallDismissals, selectDismissals } from './dismissals';
 
 /** More than one, since the lens may rule out the newest. */
 const LATEST_BREAKING: QuerySpec = { collection: 'clusters', orderBy: [['breaking.at', 'desc']], limit: 3 };
-const DISMISSALS_KEPT = 20;
 
 const watchBreaking =
   (onIds: (ids: string[]) => void): AppThunk<Stop> =>
@@ -34,12 +34,14 @@ export function useBreakingStory(): { story: NewsCluster; dismiss(): void } | nu
   useWatch(useMemo(() => watchBreaking(setLiveIds), []));
   const clusters = useAppSelector((state) => state.entities.clusters);
   const lens = useAppSelector(selectLens);
-  const [dismissed, saveDismissed] = useSavedValue<string[]>('dismissedBreaking');
+  const dispatch = useAppDispatch();
+  const dismissed = useAppSelector(selectDismissals);
+  useEffect(() => void dispatch(recallDismissals()), [dispatch]);
 
   // Until the listener answers, the stories that came with the feed will do.
   const story = newestBreaking(liveIds ? distinct(liveIds.map((id) => clusters[id])) : Object.values(clusters), lens);
   const current = useNow((now) => isStillBreaking(story?.breaking ?? null, now));
-  if (!story || !current || dismissed === undefined) return null;
-  if ([story.id, ...story.formerIds].some((id) => dismissed?.includes(id))) return null;
-  return { story, dismiss: () => saveDismissed([story.id, ...(dismissed ?? [])].slice(0, DISMISSALS_KEPT)) };
+  if (!story || !current || !dismissed) return null;
+  if ([story.id, ...story.formerIds].some((id) => dismissed.includes(id))) return null;
+  return { story, dismiss: () => dispatch(dismissBreaking(story.id)) };
 }

@@ -22,13 +22,8 @@ export const CHIRP_INDEX: SearchIndex<Chirp, Entry & { usage: Usage }> = {
     const usage = { hashtags: hashtags.filter((tag) => COUNTABLE_TAG.test(tag)), topics, at: Math.floor(createdAt) };
     return { ...entryFor(id, largestFirst(createdAt), textTerms(text)), usage };
   },
-  alongside(ctx, tx, was, is) {
-    for (const [entry, by] of [[was, -1] as const, [is, 1] as const]) {
-      if (!entry) continue;
-      countHashtags(ctx.db, tx, entry.usage.hashtags, by);
-      countForTrends(ctx, tx, entry.usage, by);
-    }
-  },
+  count: ({ db }, tx, { usage }, by) => countHashtags(db, tx, usage.hashtags, by),
+  countIfRoom: (ctx, tx, { usage }, by) => countForTrends(ctx, tx, usage, by),
 };
 
 /** Newest first. Every article has an entry, so that an event is found by any outlet's wording. */

@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { FieldPath, type Firestore, type Transaction } from 'firebase-admin/firestore';
+import { FieldPath, type Firestore, GrpcStatus, type Transaction } from 'firebase-admin/firestore';
+import { warn } from 'firebase-functions/logger';
 
 import type { SearchRequest } from '@/domain/search/calls';
 import { queryTerms } from '@/domain/search/terms';
@@ -24,8 +25,10 @@ export interface SearchIndex<Source, Stored extends Entry = Entry> {
   sourceCollection: string;
   /** Null for what must not be found. */
   entryOf(source: Source): Stored | null;
-  /** Adds writes to the transaction that replaces an entry, which happens once for each real change. */
-  alongside?(ctx: ServerContext, tx: Transaction, was: Stored | null, is: Stored | null): void;
+  /** Moves counters in the transaction that adds an entry (by 1) or removes it (by -1), so once for each real change. */
+  count?(ctx: ServerContext, tx: Transaction, entry: Stored, by: number): void;
+  /** The same, for counts in a document that can fill up. The entry is then stored without them. */
+  countIfRoom?(ctx: ServerContext, tx: Transaction, entry: Stored, by: number): void;
 }
 
 export function entryFor(sourceId: string, rank: string, terms: readonly string[]): Entry {
@@ -35,7 +38,7 @@ export function entryFor(sourceId: string, rank: string, terms: readonly string[
 export const storedFields = ({ id, ...fields }: Entry): object => fields;
 
 /** Makes the entry at one id what the source now calls for: there and up to date, or gone. */
-function reconcile<Source, Stored extends Entry>(
+function replaceEntry<Source, Stored extends Entry>(
   ctx: ServerContext,
   index: SearchIndex<Source, Stored>,
   { id, sourceId }: Entry,
@@ -52,8 +55,26 @@ function reconcile<Source, Stored extends Entry>(
 
     if (is) tx.set(ref, storedFields(is));
     else tx.delete(ref);
-    index.alongside?.(ctx, tx, was, is);
+    for (const count of [index.count, index.countIfRoom]) {
+      if (was) count?.(ctx, tx, was, -1);
+      if (is) count?.(ctx, tx, is, 1);
+    }
   });
+}
+
+async function reconcile<Source, Stored extends Entry>(
+  ctx: ServerContext,
+  index: SearchIndex<Source, Stored>,
+  entry: Entry,
+): Promise<void> {
+  try {
+    await replaceEntry(ctx, index, entry);
+  } catch (error) {
+    // This is how Firestore refuses to grow a document past 1 MiB, and it would refuse every retry too.
+    if (!index.countIfRoom || (error as { code?: number }).code !== GrpcStatus.INVALID_ARGUMENT) throw error;
+    warn('A count had no room, and was left out.', String(error));
+    await replaceEntry(ctx, { ...index, countIfRoom: undefined }, entry);
+  }
 }
 
 /** Keeps an index in step with its source. A write that leaves the entry as it was, such as a like, costs nothing. */

@@ -25,6 +25,7 @@ type HourCounts = { hour: number } & Partial<Record<Kind, Record<string, Record<
 const startOfHour = (time: number): number => time - (time % HOUR_MS);
 const oldestHour = (now: number): number => startOfHour(now - TREND_WINDOW_MS);
 
+/** A document never shrinks, so a Chirp that had no room to be counted has none to be taken away either. */
 export function countForTrends({ db, clock }: ServerContext, tx: Transaction, usage: Usage, by: number): void {
   const hour = startOfHour(usage.at);
   // Merging an empty map would wipe the one that is there.

@@ -80,3 +80,22 @@ test('removed, hidden and reposted Chirps add nothing, and restored ones count a
   await world.settle({ chaos: seededRandom() });
   expect(await scores()).toEqual([['flood', 6]]);
 });
+
+test('a Chirp that the hour has no room to count is still found, and its deletion takes nothing away', async () => {
+  await addChirp(world.ctx, { authorId: 'ada', text: '#flood', id: 'first' });
+  await world.settle();
+  const [counts] = (await world.db.collection('trendCounts').get()).docs;
+  await counts.ref.update({ filler: 'x'.repeat(2 ** 20 - 1000) });
+
+  // The same moment puts it in the same document.
+  const { createdAt } = (await world.read('chirps/first'))!;
+  const tags = Array.from({ length: 60 }, (_, i) => `#tag${i}`).join(' ');
+  await world.db.doc('chirps/late').set(storedChirp({ authorId: 'ada', text: `Sandbags #flood ${tags}`, createdAt }));
+  await world.settle();
+  expect((await world.call('ada', 'searchChirps', { query: 'sandbags', cursor: null })).ids).toEqual(['late']);
+  expect(await scores()).toEqual([['flood', 3]]);
+
+  await world.call('ada', 'deleteChirp', { chirpId: 'late' });
+  await world.settle();
+  expect(await scores()).toEqual([['flood', 3]]);
+});

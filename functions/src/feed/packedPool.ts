@@ -1,5 +1,3 @@
-import { gunzipSync, gzipSync } from 'node:zlib';
-
 import type { Chirp } from '@/domain/chirps/chirp';
 import type { User } from '@/domain/people/user';
 import { HOUR_MS } from '@/domain/time';
@@ -8,10 +6,10 @@ import type { ServerContext } from '@/functions/src/core/feature';
 
 import { catchUp, scanWindow } from './catchUp';
 import { LATE_COMMIT_MS } from '@/functions/src/core/changes';
+import { cutIntoParts, packJson, unpackJson } from '@/functions/src/core/packedJson';
 import { emptyPool, holdAll, MAX_POOL_BYTES, type Pool, type PooledNews, trim } from './pool';
 
-/** A document holds 1 MiB, and a commit 10 MiB. */
-const SLICE_BYTES = 1_000_000;
+/** A commit holds 10 MiB. */
 const MAX_SLICES = 9;
 /** Catching up from an older pack could cost more than reading the window. */
 const PACK_LASTS_MS = 6 * HOUR_MS;
@@ -32,7 +30,7 @@ interface Pack {
   users: User[];
 }
 
-function pack(pool: Pool, packedAt: number): Buffer {
+function pack(pool: Pool, packedAt: number): Buffer[] {
   const contents: Pack = {
     packedAt,
     settledAt: Math.min(...Object.values(pool.bookmarks).map(({ settledAt }) => settledAt)),
@@ -42,13 +40,12 @@ function pack(pool: Pool, packedAt: number): Buffer {
     news: [...pool.news.values()],
     users: [...pool.users.values()],
   };
-  return gzipSync(JSON.stringify(contents));
+  return cutIntoParts(packJson(contents));
 }
 
 function unpack(slices: readonly Slice[], now: number): Pool | null {
   if (!slices[0]) return null;
-  const bytes = Buffer.concat(slices.slice(0, slices[0].sliceCount).map((slice) => slice.bytes));
-  const contents = JSON.parse(gunzipSync(bytes).toString()) as Pack;
+  const contents = unpackJson<Pack>(slices.slice(0, slices[0].sliceCount).map(({ bytes }) => bytes));
   if (Math.abs(now - contents.packedAt) > PACK_LASTS_MS) return null;
 
   const pool = emptyPool(contents.completeFrom, contents.settledAt);
@@ -73,21 +70,20 @@ export async function loadPool({ db, clock }: ServerContext): Promise<Pool> {
 export async function packPool(ctx: ServerContext, maxBytes = MAX_POOL_BYTES): Promise<void> {
   const { db, clock } = ctx;
   const pool = await loadPool(ctx);
-  let packed: Buffer;
+  let parts: Buffer[];
   let room = maxBytes;
   do {
     trim(pool, clock.now(), room);
-    packed = pack(pool, clock.now());
+    parts = pack(pool, clock.now());
     room *= 0.75;
-  } while (packed.length > MAX_SLICES * SLICE_BYTES);
+  } while (parts.length > MAX_SLICES);
 
-  const sliceCount = Math.ceil(packed.length / SLICE_BYTES);
   const batch = db.batch();
-  for (let index = 0; index < sliceCount; index++) {
-    const bytes = packed.subarray(index * SLICE_BYTES, (index + 1) * SLICE_BYTES);
-    batch.set(db.doc(`feedPool/${index}`), { bytes, sliceCount } satisfies Slice);
+  for (let index = 0; index < MAX_SLICES; index++) {
+    const [ref, bytes] = [db.doc(`feedPool/${index}`), parts[index]];
+    if (bytes) batch.set(ref, { bytes, sliceCount: parts.length } satisfies Slice);
+    else batch.delete(ref);
   }
-  for (let index = sliceCount; index < MAX_SLICES; index++) batch.delete(db.doc(`feedPool/${index}`));
   await batch.commit();
 
   const unneededBefore = new Date(pool.bookmarks.undoneReposts.settledAt - 2 * PACK_LASTS_MS);

@@ -12,7 +12,10 @@ import type { Reading, Selection } from './reading';
 import { readJustWithdrawn } from './withdrawn';
 
 /** The viewer's likes and reposts. The pool rules most reposts out; the rest are read, as one may just have been undone. */
-async function readMarks({ db, pool, viewerId }: Reading, chirps: readonly Chirp[]): Promise<Record<string, boolean>> {
+async function readPooledMarks(
+  { db, pool, viewerId }: Reading,
+  chirps: readonly Chirp[],
+): Promise<Record<string, boolean>> {
   const markOn = ({ id }: Chirp): string => markId(viewerId, id);
   const mayBeReposted = (chirp: Chirp): boolean =>
     pool.posts.has(markOn(chirp)) || (chirp.createdAt < pool.completeFrom && chirp.repostCount > 0);
@@ -50,7 +53,7 @@ export async function pageContents(
 
   const [withdrawn, marks, users] = await Promise.all([
     readJustWithdrawn(db, visibleIds),
-    readMarks(reading, chirps),
+    readPooledMarks(reading, chirps),
     lookUpUsers(db, pool, peopleIds),
   ]);
   return {

@@ -1,18 +1,15 @@
-import { gunzipSync, gzipSync } from 'node:zlib';
-
 import type { Firestore, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 
 import { recentDays, type ReelCard } from '@/domain/reels/ranking';
 import type { Reel } from '@/domain/reels/reel';
 import { fromStored } from '@/domain/stored';
 import type { ServerContext } from '@/functions/src/core/feature';
+import { MAX_PART_BYTES, packJson, unpackJson } from '@/functions/src/core/packedJson';
 import { perInstance } from '@/functions/src/core/perInstance';
 import { type Bookmark, LATE_COMMIT_MS, readChanges } from '@/functions/src/core/changes';
 
 /** Only the newest are recommended. Older ones stay on profiles, in Saved and behind their links. */
 const MAX_CARDS = 10_000;
-/** A document holds 1 MiB. */
-const MAX_PACK_BYTES = 1_000_000;
 const PACK_PATH = 'reelCatalog/pack';
 
 interface Catalog {
@@ -38,7 +35,7 @@ async function openCatalog(db: Firestore): Promise<Catalog> {
   const pack = await db.doc(PACK_PATH).get();
   if (pack.exists) {
     const { cards, settledAt } = pack.data() as { cards: Buffer; settledAt: number };
-    return { cards: byId(JSON.parse(gunzipSync(cards).toString()) as ReelCard[]), bookmark: { settledAt } };
+    return { cards: byId(unpackJson<ReelCard[]>([cards])), bookmark: { settledAt } };
   }
   const catalog = { cards: byId([]), bookmark: { settledAt: pack.readTime.toMillis() - LATE_COMMIT_MS } };
   const ready = db.collection('reels').where('status', '==', 'ready').orderBy('createdAt', 'desc').limit(MAX_CARDS);
@@ -72,10 +69,10 @@ export async function packReels({ db, clock }: ServerContext): Promise<void> {
     ...card,
     likesByDay: Object.fromEntries(Object.entries(likesByDay).filter(([day]) => days.includes(day))),
   }));
-  let cards = gzipSync(JSON.stringify(kept));
-  while (cards.length > MAX_PACK_BYTES) {
+  let cards = packJson(kept);
+  while (cards.length > MAX_PART_BYTES) {
     kept = kept.slice(0, kept.length * 0.75);
-    cards = gzipSync(JSON.stringify(kept));
+    cards = packJson(kept);
   }
   await db.doc(PACK_PATH).set({ cards, settledAt: catalog.bookmark.settledAt });
 }

@@ -1,4 +1,5 @@
 import { reelSubject } from '@/domain/reels/reel';
+import type { DatedCursor } from '@/domain/schemas';
 import { useLens } from '@/lib/mutes/useLens';
 import { selectReel } from '@/lib/store/entities';
 import { useIsFocused } from 'expo-router';
@@ -10,7 +11,6 @@ import { PagedList } from '@/components/shell/PagedList';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Bone, Skeleton } from '@/components/ui/Skeleton';
-import type { ReelCursor } from '@/domain/reels/calls';
 import { routes } from '@/domain/routes';
 import { selectViewerId } from '@/lib/account/sessionSlice';
 import { reelsBy, savedReels, selectIsListed, selectIsSaved, selectIsWatchable } from '@/lib/reels/reels';
@@ -34,7 +34,7 @@ const SKELETON = (
 );
 
 interface ReelGridProps {
-  loader: PageLoader<string, ReelCursor>;
+  loader: PageLoader<string, DatedCursor>;
   shows(state: RootState, id: string): boolean;
   header?: ReactElement;
   empty: ReactElement;

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { Bundle } from '@/domain/bundle';
 import { MAX_CHARS } from '@/domain/limits';
 import { MAX_VIDEO_SEC } from '@/domain/media/limits';
-import { datedCursorSchema, plainIdSchema, textSchema, topicSchema } from '@/domain/schemas';
+import { type DatedCursor, datedCursorSchema, plainIdSchema, textSchema, topicSchema } from '@/domain/schemas';
 import { TOPICS } from '@/domain/topics';
 
 import type { ReelComment } from './reel';
@@ -35,9 +35,8 @@ export const pageOfSchema = byIdSchema.extend({ cursor: cursorSchema });
 export const savedReelsSchema = z.object({ cursor: cursorSchema });
 
 export type ReelForm = z.infer<typeof reelFormSchema>;
-export type ReelCursor = NonNullable<z.infer<typeof cursorSchema>>;
 
-export interface ReelPage<Cursor = ReelCursor, Item = string> {
+export interface ReelPage<Cursor = DatedCursor, Item = string> {
   items: Item[];
   cursor: Cursor | null;
   bundle: Bundle;
@@ -56,7 +55,7 @@ declare module '@/domain/calls' {
     recommendReels: { input: z.infer<typeof recommendReelsSchema>; output: ReelPage<string[]> };
     getAuthorReels: { input: z.infer<typeof pageOfSchema>; output: ReelPage };
     getSavedReels: { input: z.infer<typeof savedReelsSchema>; output: ReelPage };
-    getReelComments: { input: z.infer<typeof pageOfSchema>; output: ReelPage<ReelCursor, ReelComment> };
+    getReelComments: { input: z.infer<typeof pageOfSchema>; output: ReelPage<DatedCursor, ReelComment> };
     deleteReelComment: { input: ById; output: null };
   }
 }

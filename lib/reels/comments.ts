@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import type { ReelCursor } from '@/domain/reels/calls';
 import type { ReelComment } from '@/domain/reels/reel';
+import type { DatedCursor } from '@/domain/schemas';
 import { tidyText } from '@/domain/text/graphemes';
 import { selectViewerId } from '@/lib/account/sessionSlice';
 import { newId } from '@/lib/device/ids';
@@ -37,7 +37,7 @@ const moveCount = (reelId: string, by: number): AppThunk =>
   amendReel(reelId, ({ commentCount }) => ({ commentCount: Math.max(0, commentCount + by) }));
 
 export const commentsOn =
-  (reelId: string): PageLoader<ReelComment, ReelCursor> =>
+  (reelId: string): PageLoader<ReelComment, DatedCursor> =>
   (cursor) =>
   (dispatch, _getState, { call }) =>
     dispatch(receive(call('getReelComments', { id: reelId, cursor })));

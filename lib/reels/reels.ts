@@ -1,6 +1,6 @@
 import { savePath } from '@/domain/marks';
-import type { ReelCursor } from '@/domain/reels/calls';
 import type { Reel } from '@/domain/reels/reel';
+import type { DatedCursor } from '@/domain/schemas';
 import { selectViewerId } from '@/lib/account/sessionSlice';
 import { selectIsMarked, wishMark } from '@/lib/marks/marks';
 import { selectIsBlocked } from '@/lib/people/blocks';
@@ -26,12 +26,12 @@ export const reelsStartingAt =
   };
 
 export const reelsBy =
-  (authorId: string): PageLoader<string, ReelCursor> =>
+  (authorId: string): PageLoader<string, DatedCursor> =>
   (cursor) =>
   (dispatch, _getState, { call }) =>
     dispatch(receive(call('getAuthorReels', { id: authorId, cursor })));
 
-export const savedReels: PageLoader<string, ReelCursor> =
+export const savedReels: PageLoader<string, DatedCursor> =
   (cursor) =>
   (dispatch, _getState, { call }) =>
     dispatch(receive(call('getSavedReels', { cursor })));

@@ -2,10 +2,11 @@ import type { Feature } from '@/functions/src/core/feature';
 
 import { packReels } from './catalog';
 import { admitComment, countComments, getReelComments } from './comments';
+import { deleteReel, deleteReelComment, eraseReels, purgeDeletedReels } from './deleting';
 import { markReelSeen, noteSave } from './history';
 import { getAuthorReels, getReel, getSavedReels } from './lists';
 import { recommendReels } from './recommendReels';
-import { deleteReel, deleteReelComment, eraseReels, moderationOf, purgeDeletedReels, usesFile } from './takeDown';
+import { moderationOf, usesFile } from './takeDown';
 import { failAbandonedReels, failReel, finishReel, startReel } from './upload';
 
 export const reels: Feature = {

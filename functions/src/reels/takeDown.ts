@@ -1,15 +1,11 @@
-import type { Firestore, Query, Transaction } from 'firebase-admin/firestore';
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
 
 import { DELETED_COPY_KEPT_MS } from '@/domain/chirps/retention';
-import { byIdSchema } from '@/domain/reels/calls';
 import type { Reel, ReelComment } from '@/domain/reels/reel';
-import { Refusal } from '@/domain/refusal';
-import { fromStored } from '@/domain/stored';
-import { deleteMatching, inPages, readDoc } from '@/functions/src/core/documents';
-import type { Callable, Moderated, ServerContext } from '@/functions/src/core/feature';
+import { readDoc } from '@/functions/src/core/documents';
+import type { Moderated, ServerContext } from '@/functions/src/core/feature';
 import { touched } from '@/functions/src/core/tally';
 import { hasHolder } from '@/functions/src/media/holders';
-import { queueRemoval } from '@/functions/src/media/removals';
 
 /** Reels and comments are taken down alike. Their documents stay, for the counters; their content moves out. */
 const KINDS = {
@@ -28,12 +24,12 @@ interface Post extends Content {
 }
 
 /** `withheldReels/{kind}_{id}`. A hidden post's stays until it is restored; a deleted one's expires. */
-interface Withheld {
+export interface Withheld {
   authorId: string;
   content: Content;
 }
 
-const WITHHELD = 'withheldReels';
+export const WITHHELD = 'withheldReels';
 const withheldPath = (kind: Kind, id: string): string => `${WITHHELD}/${kind}_${id}`;
 
 /** A post as it was before it was taken down, with its status as it is now. */
@@ -49,7 +45,12 @@ function contentOf(kind: Kind, post: Post): Content {
   return Object.fromEntries(Object.entries(post).filter(([field]) => field in KINDS[kind].emptied));
 }
 
-function takeDown({ db, clock }: ServerContext, kind: Kind, id: string, status: 'hidden' | 'removed'): Promise<null> {
+export function takeDown(
+  { db, clock }: ServerContext,
+  kind: Kind,
+  id: string,
+  status: 'hidden' | 'removed',
+): Promise<null> {
   return db.runTransaction(async (tx) => {
     const post = await readWhole(db, kind, id, tx);
     if (!post || post.status === 'removed' || (status === 'hidden' && post.status !== KINDS[kind].shown)) return null;
@@ -85,58 +86,7 @@ export function moderationOf(kind: Kind): Moderated {
   };
 }
 
-const authorOf = async (db: Firestore, reelId: string): Promise<string | undefined> =>
-  (await readDoc<Reel>(db, `reels/${reelId}`))?.authorId;
-
-export const deleteReel: Callable<'deleteReel'> = {
-  access: 'member',
-  input: byIdSchema,
-  async run(ctx, uid, { id }) {
-    if ((await authorOf(ctx.db, id)) !== uid)
-      throw new Refusal('permission-denied', 'You can delete only your own Reels.');
-    return takeDown(ctx, 'reels', id, 'removed');
-  },
-};
-
-export const deleteReelComment: Callable<'deleteReelComment'> = {
-  access: 'member',
-  input: byIdSchema,
-  async run(ctx, uid, { id }) {
-    const comment = await readDoc<ReelComment>(ctx.db, `reelComments/${id}`);
-    if (!comment || (comment.authorId !== uid && (await authorOf(ctx.db, comment.reelId)) !== uid)) {
-      throw new Refusal('permission-denied', 'You can delete only your own comments, and those on your own Reels.');
-    }
-    return takeDown(ctx, 'reelComments', id, 'removed');
-  },
-};
-
-async function purge(ctx: ServerContext, withheld: Query): Promise<void> {
-  for await (const page of inPages(withheld)) {
-    const batch = ctx.db.batch();
-    for (const snapshot of page) {
-      const { videoKey, thumbKey } = fromStored<Withheld>(snapshot).content;
-      queueRemoval(ctx, batch, videoKey, thumbKey);
-      batch.delete(snapshot.ref);
-    }
-    await batch.commit();
-  }
-}
-
-export function purgeDeletedReels(ctx: ServerContext): Promise<void> {
-  return purge(ctx, ctx.db.collection(WITHHELD).where('expiresAt', '<=', new Date(ctx.clock.now())));
-}
-
-export async function eraseReels(ctx: ServerContext, uid: string): Promise<void> {
-  const { db } = ctx;
-  for (const kind of Object.keys(KINDS) as Kind[]) {
-    for await (const page of inPages(db.collection(kind).where('authorId', '==', uid))) {
-      await Promise.all(page.map(({ id }) => takeDown(ctx, kind, id, 'removed')));
-    }
-  }
-  await purge(ctx, db.collection(WITHHELD).where('authorId', '==', uid));
-  await deleteMatching(db.collection('saves').where('userId', '==', uid));
-}
-
+/** A Reel that was taken down still needs its files, until its copy is purged. */
 export const usesFile =
   (field: 'videoKey' | 'thumbKey') =>
   ({ db }: ServerContext, key: string): Promise<boolean> =>

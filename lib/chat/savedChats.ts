@@ -5,6 +5,7 @@ import { distinct } from '@/domain/collections';
 import type { User } from '@/domain/people/user';
 import { selectViewerId } from '@/lib/account/sessionSlice';
 import type { Stop } from '@/lib/firebase/documents';
+import { delayedSave } from '@/lib/store/delayedSave';
 import { restoreBundle, selectUser } from '@/lib/store/entities';
 import type { AppThunk, RootState } from '@/lib/store/store';
 
@@ -13,9 +14,6 @@ import { peopleNamedIn, selectIsMuted } from './selectors';
 
 const CHATS_LIST = 'chats';
 const messagesList = (chatId: string): string => `chat:${chatId}`;
-
-/** Changes come in bursts, which are saved together. */
-const SAVE_AFTER_MS = 200;
 
 interface SavedChat extends Omit<Chat, 'history'> {
   users: User[];
@@ -54,10 +52,9 @@ export const keepChatsSaved =
   (uid: string): AppThunk<Stop> =>
   (_dispatch, getState, { local, subscribe }) => {
     let written = { chats: selectChatsState(getState()).byId, rows: '' };
-    let timer: ReturnType<typeof setTimeout> | undefined;
+    const saving = delayedSave(save);
 
     function save(): void {
-      timer = undefined;
       const state = getState();
       if (selectViewerId(state) !== uid) return;
       const chats = selectChatsState(state).byId;
@@ -76,7 +73,7 @@ export const keepChatsSaved =
     function saveSoon(): void {
       const state = getState();
       const current = [selectChatsState(state).byId, state.entities.users, state.marks];
-      if (current.some((source, index) => source !== sources[index])) timer ??= setTimeout(save, SAVE_AFTER_MS);
+      if (current.some((source, index) => source !== sources[index])) saving.request();
       sources = current;
     }
 
@@ -84,6 +81,6 @@ export const keepChatsSaved =
     const unsubscribe = subscribe(saveSoon);
     return () => {
       unsubscribe();
-      clearTimeout(timer);
+      saving.cancel();
     };
   };

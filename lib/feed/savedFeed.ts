@@ -2,14 +2,12 @@ import type { Bundle } from '@/domain/bundle';
 import { type FeedRow, SAVED_LISTS, type SavedList, withoutRepeats } from '@/domain/feed/row';
 import { selectViewerId } from '@/lib/account/sessionSlice';
 import type { Stop } from '@/lib/firebase/documents';
+import { delayedSave } from '@/lib/store/delayedSave';
 import { restoreBundle } from '@/lib/store/entities';
 import type { AppThunk } from '@/lib/store/store';
 
 import { selectListedRows, selectRowBundle } from './rows';
 import { rowsRestored, selectSavedList } from './savedRowsSlice';
-
-/** Changes that come within this time are saved together. */
-const SAVE_AFTER_MS = 200;
 
 interface SavedItem {
   row: FeedRow;
@@ -51,7 +49,6 @@ export const keepFeedSaved =
   (): AppThunk<Stop> =>
   (_dispatch, getState, { local, subscribe }) => {
     const written = new Map<SavedList, string>();
-    let timer: ReturnType<typeof setTimeout> | undefined;
 
     function save(list: SavedList): void {
       const state = getState();
@@ -66,15 +63,12 @@ export const keepFeedSaved =
       written.set(list, text);
     }
 
-    function saveAll(): void {
-      timer = undefined;
-      SAVED_LISTS.forEach(save);
-    }
-
+    const saveAll = (): void => SAVED_LISTS.forEach(save);
+    const saving = delayedSave(saveAll);
     saveAll();
-    const unsubscribe = subscribe(() => (timer ??= setTimeout(saveAll, SAVE_AFTER_MS)));
+    const unsubscribe = subscribe(saving.request);
     return () => {
       unsubscribe();
-      clearTimeout(timer);
+      saving.cancel();
     };
   };

@@ -13,10 +13,9 @@ import { runCall } from '@/functions/src/core/run';
 import { readCircle } from '@/functions/src/people/circle';
 
 import { expect, expectAccessible, goOffline, goOnline, test } from './fixtures';
+import { press, shown } from './locators';
 
 const rowWith = (page: Page, hasText: string) => page.getByTestId('feed-item').filter({ hasText });
-const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
-const press = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
 const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
 
 async function follow(server: ServerContext, reader: Member, author: Member) {

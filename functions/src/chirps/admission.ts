@@ -63,11 +63,13 @@ function admit(ctx: ServerContext, id: string): Promise<void> {
   });
 }
 
-export const admitChirps: Trigger<ChirpDocument> = {
+export const admitChirps: Trigger<ChirpDocument & { createdAt?: number }> = {
   collection: 'chirps',
   async run(ctx, { id, after }) {
     if (!isWaiting(after)) return;
     await admit(ctx, id);
-    if ('repostOfId' in after) await pauseIfOverLimit(ctx, { uid: after.authorId, act: 'repost', itemId: id });
+    if (!('repostOfId' in after)) return;
+    // Reposting the same Chirp again puts it back on top of Following, so it is a new use.
+    await pauseIfOverLimit(ctx, { uid: after.authorId, act: 'repost', itemId: `${id}@${after.createdAt}` });
   },
 };

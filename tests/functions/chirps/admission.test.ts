@@ -106,6 +106,21 @@ test('a repost is admitted outside the Chirp limit, and too many pause the accou
   expect((await world.read('accounts/ada'))!.pausedUntil).toBeGreaterThan(world.clock.now());
 });
 
+test('undoing a repost and making it again uses the limit twice, and a repeated trigger does not', async () => {
+  await useUp('repost', 1);
+  const id = await addChirp(world.ctx, { authorId: 'bea', text: 'Pass it on' });
+  const repost = world.db.doc(`chirps/ada_${id}`);
+  await repost.set({ authorId: 'ada', repostOfId: id, createdAt: new Date(1) });
+  await world.settle({ chaos: seededRandom(), concurrency: 1 });
+  expect((await world.read('accounts/ada'))!.pausedUntil).toBeNull();
+
+  await repost.delete();
+  await world.settle();
+  await repost.set({ authorId: 'ada', repostOfId: id, createdAt: new Date(2) });
+  await world.settle();
+  expect((await world.read('accounts/ada'))!.pausedUntil).toBeGreaterThan(world.clock.now());
+});
+
 test('a submission is dropped if its account was deleted meanwhile', async () => {
   await world.db.doc('accounts/ada').update({ state: 'deleted' });
   expect(await post()).toBeNull();

@@ -25,6 +25,14 @@ interface GroupChange extends Pick<MessageContent, 'text' | 'subjectIds'> {
   kind: GroupEvent;
 }
 
+/** When a former member was in a group, so that a report which they made on the way out still counts. */
+export interface PastStay {
+  from: number;
+  until: number;
+}
+
+export const pastStayPath = (uid: string, chatId: string): string => `users/${uid}/pastStays/${chatId}`;
+
 /** Stamped by Firestore, as messages are: a joining time from any other clock could show or hide the wrong ones. */
 function record(db: Firestore, tx: Transaction, change: GroupChange, fields: object): void {
   const now = FieldValue.serverTimestamp();
@@ -107,6 +115,10 @@ export async function dropMember(db: Firestore, conversationId: string, uid: str
     const joinedAt = { [userId]: FieldValue.delete() };
     record(db, tx, { conversationId, senderId: uid, ...event }, { memberIds, adminId, joinedAt });
     for (const path of memberStatePaths(conversationId, userId)) tx.delete(db.doc(path));
+    tx.set(db.doc(pastStayPath(userId, conversationId)), {
+      from: group.joinedAt[userId],
+      until: FieldValue.serverTimestamp(),
+    });
     return memberIds.length === 0;
   });
   if (emptied) await db.recursiveDelete(db.collection(messagesPath(conversationId)));

@@ -5,6 +5,7 @@ import type { ReportedContent } from '@/domain/moderation/target';
 import { readDoc, readQuery } from '@/functions/src/core/documents';
 import type { Moderated, ServerContext } from '@/functions/src/core/feature';
 
+import { type PastStay, pastStayPath } from './groups';
 import { markHidden, markRestored, type Withheld, withheldPath } from './revisions';
 
 const CONTEXT_MESSAGES = 3;
@@ -15,13 +16,16 @@ function mediaOf({ kind, mediaKey }: Message): ReportedContent['media'] {
 }
 
 async function capture({ db }: ServerContext, ref: MessageRef, reporterId: string): Promise<ReportedContent | null> {
-  const [conversation, message, withheld] = await Promise.all([
+  const [conversation, message, withheld, stay] = await Promise.all([
     readDoc<Conversation>(db, conversationPath(ref.conversationId)),
     readDoc<Message>(db, messagePath(ref)),
     readDoc<Withheld>(db, withheldPath(ref)),
+    readDoc<PastStay>(db, pastStayPath(reporterId, ref.conversationId)),
   ]);
-  const couldRead = ({ kind, createdAt }: Message): boolean =>
-    conversation !== null && !isGroupEvent(kind) && wasMemberAt(conversation, reporterId, createdAt);
+  if (!conversation) return null;
+  const wasThereAt = (time: number): boolean =>
+    wasMemberAt(conversation, reporterId, time) || (stay !== null && stay.from <= time && time <= stay.until);
+  const couldRead = ({ kind, createdAt }: Message): boolean => !isGroupEvent(kind) && wasThereAt(createdAt);
   if (!message || !couldRead(message) || (message.status !== 'sent' && !withheld)) return null;
 
   const earlier = await readQuery<Message>(

@@ -149,6 +149,18 @@ describe('moderation', () => {
     expect(await moderated.capture(world.ctx, 'nonsense', 'ben')).toBeNull();
   });
 
+  test('a report counts though its author left before it was filed, but not for what was said after', async () => {
+    const targetId = `${conversationId}_${await say('ada', 'Go away')}`;
+    const report = { reporterId: 'ben', targetType: 'message', targetId, reason: 'abuse', note: '' };
+    await world.db.doc(`reports/ben_message_${targetId}`).set({ ...report, createdAt: new Date() });
+    await world.call('ben', 'removeFromGroup', { conversationId, userId: 'ben' });
+    await world.settle();
+    expect(await world.read(`cases/message_${targetId}`)).toMatchObject({ status: 'open', copy: { text: 'Go away' } });
+
+    world.clock.advance(2 * MINUTE_MS);
+    expect(await capture('ben', await say('ada', 'Good riddance'))).toBeNull();
+  });
+
   test('hiding withholds the file and can be undone, unless the sender has deleted it since', async () => {
     const { id, mediaKey } = await sendPhoto();
     const [key, sent] = [`${conversationId}_${id}`, await stored(id)];

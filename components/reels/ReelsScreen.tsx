@@ -1,25 +1,22 @@
-import { selectReel } from '@/lib/store/entities';
-import { reelSubject } from '@/domain/reels/reel';
-import { MuteGate } from '@/components/mutes/MuteGate';
 import { type ReactElement, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { LoadFailure } from '@/components/shell/LoadFailure';
-import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { MuteGate } from '@/components/mutes/MuteGate';
 import { IconButton } from '@/components/ui/IconButton';
 import { Page } from '@/components/ui/Page';
 import { passThrough } from '@/components/ui/passThrough';
-import { Bone, Skeleton } from '@/components/ui/Skeleton';
 import { Txt } from '@/components/ui/Txt';
+import { reelSubject } from '@/domain/reels/reel';
 import { routes } from '@/domain/routes';
 import { goBack } from '@/lib/device/navigation';
 import { recommendedReels, reelsStartingAt } from '@/lib/reels/reels';
 import { mutedChanged, selectReelsState } from '@/lib/reels/reelsSlice';
+import { selectReel } from '@/lib/store/entities';
 import { useAppDispatch, useAppSelector } from '@/lib/store/hooks';
-import { type Pages, usePages } from '@/lib/store/usePages';
+import { usePages } from '@/lib/store/usePages';
 
+import { LastPage } from './LastPage';
 import { ReelsPlayer } from './ReelsPlayer';
 
 function TopBar({ tab }: { tab: boolean }): ReactElement {
@@ -41,69 +38,6 @@ function TopBar({ tab }: { tab: boolean }): ReactElement {
         onPress={() => dispatch(mutedChanged(!muted))}
       />
       <IconButton icon="video-plus-outline" look="glass" label="Record a Reel" href={routes.newReel()} />
-    </View>
-  );
-}
-
-const LOADING = (
-  <View className="flex-1 justify-end bg-card p-4">
-    <Skeleton>
-      <View className="gap-3">
-        <Bone className="h-10 w-10 rounded-full" />
-        <Bone className="h-3 w-3/4 rounded-md" />
-        <Bone className="h-3 w-1/2 rounded-md" />
-      </View>
-    </Skeleton>
-  </View>
-);
-
-interface LastPageProps {
-  pages: Pages<string>;
-  source: 'link' | 'recommended' | 'rewatch';
-  onRewatch(): void;
-}
-
-function LastPageMessage({ pages, source, onRewatch }: LastPageProps): ReactElement {
-  if (pages.error !== null) return <LoadFailure message={pages.error} onRetry={pages.retry} />;
-  const record = <Button small look="quiet" icon="video-plus-outline" title="Post a Reel" href={routes.newReel()} />;
-  if (pages.items.length === 0 && source === 'link') {
-    return (
-      <EmptyState
-        icon="movie-off-outline"
-        color="soft"
-        title="This Reel isn’t available"
-        message="It may have been deleted or hidden."
-      >
-        <Button small title="Watch other Reels" href={routes.reels} />
-      </EmptyState>
-    );
-  }
-  if (pages.items.length === 0 && source === 'rewatch') {
-    return (
-      <EmptyState icon="movie-open-outline" title="No Reels yet" message="Yours could be the first.">
-        {record}
-      </EmptyState>
-    );
-  }
-  return (
-    <EmptyState
-      icon="check-circle-outline"
-      color="good"
-      title="You’re all caught up"
-      message="There’s nothing that you haven’t seen this week."
-    >
-      <Button small icon="replay" title="Watch again" onPress={onRewatch} />
-      {record}
-    </EmptyState>
-  );
-}
-
-function LastPage(props: LastPageProps): ReactElement {
-  const { activity, hasMore, error } = props.pages;
-  if (error === null && (activity !== 'idle' || hasMore)) return LOADING;
-  return (
-    <View className="flex-1 justify-center bg-page" style={passThrough.self}>
-      <LastPageMessage {...props} />
     </View>
   );
 }

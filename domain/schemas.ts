@@ -3,11 +3,22 @@ import { z } from 'zod';
 import { fitsLimit, tidyText } from './text/graphemes';
 import { TOPICS } from './topics';
 
+const NOT_AN_ID = 'That is not a valid id.';
+
+/** Ids are used as keys of plain objects, where names such as "constructor" are taken. */
+const isFreeAsKey = (id: string): boolean => !(id in Object.prototype);
+
 /** A document id. The pattern keeps slashes and Firestore's reserved `__names__` out of paths. */
-export const idSchema = z.string().regex(/^[A-Za-z0-9][\w-]{0,299}$/, 'That is not a valid id.');
+export const idSchema = z
+  .string()
+  .regex(/^[A-Za-z0-9][\w-]{0,299}$/, NOT_AN_ID)
+  .refine(isFreeAsKey, NOT_AN_ID);
 
 /** An id made on a device. It has no underscore, so it can be part of a derived id. */
-export const plainIdSchema = z.string().regex(/^[A-Za-z0-9]{1,64}$/, 'That is not a valid id.');
+export const plainIdSchema = z
+  .string()
+  .regex(/^[A-Za-z0-9]{1,64}$/, NOT_AN_ID)
+  .refine(isFreeAsKey, NOT_AN_ID);
 
 export const topicSchema = z.enum(TOPICS);
 

@@ -1,7 +1,7 @@
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 
 import type { Standing } from '@/domain/account/account';
-import { normalizeHandle } from '@/domain/account/handle';
+import { handleProblem, normalizeHandle } from '@/domain/account/handle';
 import { type AccountRecord, findAccountSchema, setBadgeSchema, setSuspendedSchema } from '@/domain/moderation/calls';
 import type { User } from '@/domain/people/user';
 import { Refusal } from '@/domain/refusal';
@@ -16,8 +16,10 @@ import { logAction, readAuditPage } from './audit';
 type Account = Omit<AccountRecord, 'history'>;
 
 export async function requireOwnerOf(db: Firestore, typedHandle: string): Promise<string> {
-  const uid = await ownerOfHandle(db, typedHandle);
-  if (!uid) throw new Refusal('not-found', `Nobody has the handle @${normalizeHandle(typedHandle)}.`);
+  const handle = normalizeHandle(typedHandle);
+  if (handleProblem(handle)) throw new Refusal('not-found', 'That is not a handle.');
+  const uid = await ownerOfHandle(db, handle);
+  if (!uid) throw new Refusal('not-found', `Nobody has the handle @${handle}.`);
   return uid;
 }
 

@@ -43,8 +43,9 @@ it('shuts a moderator out as soon as the operator’s command has revoked the ro
 });
 
 it('names a handle that nobody has', async () => {
-  for (const handle of ['nobody', 'a/b', '', '__x__']) {
-    await expect(changeStaffRole(world.ctx, 'grant', handle)).rejects.toThrow(`Nobody has the handle @${handle}.`);
+  await expect(changeStaffRole(world.ctx, 'grant', 'nobody')).rejects.toThrow('Nobody has the handle @nobody.');
+  for (const handle of ['a/b', '', '__x__']) {
+    await expect(changeStaffRole(world.ctx, 'grant', handle)).rejects.toThrow('That is not a handle.');
   }
 });
 

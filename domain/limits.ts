@@ -38,3 +38,6 @@ export type RateLimitedAct = keyof typeof RATE_LIMITS;
 
 /** Attempts made while online, after which a queued item shows as failed. */
 export const MAX_SEND_FAILURES = 3;
+
+/** How long staff can still see what was deleted, for a report that was begun before it went. */
+export const DELETED_COPY_KEPT_MS = DAY_MS;

@@ -14,13 +14,13 @@ import { selectChat } from '@/lib/chat/chatsSlice';
 import { deleteMessage } from '@/lib/chat/history';
 import { selectPeerId } from '@/lib/chat/selectors';
 import type { Unsent } from '@/lib/chat/thread';
-import { copyText } from '@/lib/chirps/copy';
 import { haptic } from '@/lib/device/haptics';
 import { fullTime } from '@/lib/format/time';
 import { selectIsBlocked } from '@/lib/people/blocks';
 import { selectIsOnline } from '@/lib/store/deviceSlice';
 import { selectUser } from '@/lib/store/entities';
 import { useAppSelector } from '@/lib/store/hooks';
+import { copyText } from '@/lib/store/share';
 import type { AppThunk } from '@/lib/store/store';
 import { attempt } from '@/lib/store/useAttempt';
 

@@ -7,7 +7,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Txt } from '@/components/ui/Txt';
 import { routes } from '@/domain/routes';
 import { discardChirp, postChirp, retryChirp } from '@/lib/chirps/posting';
-import { refusalText } from '@/lib/chirps/refusalText';
+import { refusalText } from '@/lib/format/refusalText';
 import type { OutboxEntry } from '@/lib/outbox/entry';
 import { selectIsOnline } from '@/lib/store/deviceSlice';
 import { useAppDispatch, useAppSelector } from '@/lib/store/hooks';

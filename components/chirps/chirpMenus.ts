@@ -7,11 +7,12 @@ import { askToConfirm, openMenu, type SheetAction } from '@/components/ui/sheets
 import type { Chirp } from '@/domain/chirps/chirp';
 import { chirpSubject } from '@/domain/chirps/subject';
 import type { User } from '@/domain/people/user';
+import { routes } from '@/domain/routes';
 import { selectViewerId } from '@/lib/account/sessionSlice';
-import { copyChirpLink, copyText } from '@/lib/chirps/copy';
 import { deleteChirp } from '@/lib/chirps/posting';
 import { selectIsFollowing, setFollowing } from '@/lib/people/follows';
 import { selectUser } from '@/lib/store/entities';
+import { copyPath, copyText } from '@/lib/store/share';
 import type { AppDispatch, AppThunk } from '@/lib/store/store';
 import { toast } from '@/lib/store/toastsSlice';
 
@@ -59,6 +60,6 @@ export const openChirpMenu =
 export function openShareMenu(dispatch: AppDispatch, chirpId: string): void {
   openMenu('Share', [
     { icon: 'send-outline', title: 'Share to chat', onPress: () => openShareToChat({ chirpId }) },
-    { icon: 'link-variant', title: 'Copy link', onPress: () => dispatch(copyChirpLink(chirpId)) },
+    { icon: 'link-variant', title: 'Copy link', onPress: () => dispatch(copyPath(routes.chirp(chirpId))) },
   ]);
 }

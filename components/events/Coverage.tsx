@@ -2,7 +2,7 @@ import { isSameDay } from 'date-fns/isSameDay';
 import { type ReactElement, useRef, useState } from 'react';
 import { View } from 'react-native';
 
-import { StoryHeader } from '@/components/news/StoryHeader';
+import { NewsHeader } from '@/components/news/NewsHeader';
 import { PagedList } from '@/components/shell/PagedList';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -108,7 +108,7 @@ export function Coverage({ event }: { event: NewsCluster }): ReactElement {
           className="gap-3 px-4"
           onLayout={({ nativeEvent }) => void (headerHeight.current = nativeEvent.layout.height)}
         >
-          <StoryHeader story={story} />
+          <NewsHeader story={story} />
           <CoverageFacts event={event} />
           <TimelineHeading failed={pages.error !== null} />
           <SegmentedControl<TimelineFilter>

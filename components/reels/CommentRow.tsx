@@ -15,13 +15,13 @@ import { Tap } from '@/components/ui/Tap';
 import { Txt } from '@/components/ui/Txt';
 import { routes } from '@/domain/routes';
 import { selectViewerId } from '@/lib/account/sessionSlice';
-import { copyText } from '@/lib/chirps/copy';
 import { useLike } from '@/lib/chirps/likes';
 import { compactCount, counted } from '@/lib/format/count';
 import { useUser } from '@/lib/people/users';
 import { deleteComment, type ShownComment } from '@/lib/reels/comments';
 import { selectUser } from '@/lib/store/entities';
 import { useAppDispatch } from '@/lib/store/hooks';
+import { copyText } from '@/lib/store/share';
 import type { AppThunk } from '@/lib/store/store';
 import { attempt } from '@/lib/store/useAttempt';
 

@@ -22,17 +22,12 @@ import { routes } from '@/domain/routes';
 import { countGraphemes, fitsLimit } from '@/domain/text/graphemes';
 import { haptic } from '@/lib/device/haptics';
 import { newId } from '@/lib/device/ids';
-import { clockTime } from '@/lib/format/time';
+import { refusalText } from '@/lib/format/refusalText';
 import type { PreparedVideo } from '@/lib/media/prepared';
 import { postReel } from '@/lib/reels/posting';
 import { selectReelsState } from '@/lib/reels/reelsSlice';
-import { useAppDispatch, useAppSelector } from '@/lib/store/hooks';
+import { useAppDispatch, useAppSelector, useRuntime } from '@/lib/store/hooks';
 import { toast } from '@/lib/store/toastsSlice';
-
-function explain(error: unknown): string {
-  const retryAt = error instanceof Refusal && error.retryAt;
-  return describeFailure(error) + (retryAt ? ` You can post again after ${clockTime(retryAt)}.` : '');
-}
 
 function ChosenVideo({ video, onReplace }: { video: PreparedVideo; onReplace?(): void }): ReactElement {
   return (
@@ -53,6 +48,7 @@ function ChosenVideo({ video, onReplace }: { video: PreparedVideo; onReplace?():
 
 export function ReelComposer({ unfinished }: { unfinished: Reel | null }): ReactElement {
   const dispatch = useAppDispatch();
+  const { clock } = useRuntime();
   const [id] = useState(() => unfinished?.id ?? newId());
   const [video, setVideo] = useState(useAppSelector((state) => selectReelsState(state).videos[id]));
   const [caption, setCaption] = useState(unfinished?.caption ?? '');
@@ -82,7 +78,7 @@ export function ReelComposer({ unfinished }: { unfinished: Reel | null }): React
       setPosted(true);
     } catch (error) {
       haptic('error');
-      setFailure(explain(error));
+      setFailure(error instanceof Refusal ? refusalText(error, clock.now()) : describeFailure(error));
       setSent(null);
     }
   }

@@ -2,7 +2,8 @@ import type { Conversation } from '@/domain/chat/conversation';
 import { PAGE_SIZE } from '@/domain/limits';
 import { describeFailure } from '@/domain/refusal';
 import { selectViewerId } from '@/lib/account/sessionSlice';
-import { DOCUMENT_ID, type QuerySpec, type Stop, storedTime } from '@/lib/firebase/documents';
+import { type QuerySpec, type Stop, storedTime } from '@/lib/firebase/documents';
+import { pageByTime } from '@/lib/firebase/pageByTime';
 import type { AppThunk } from '@/lib/store/store';
 
 import { chatListChanged, selectChatsState } from './chatsSlice';
@@ -15,11 +16,7 @@ function recentChats(uid: string): QuerySpec {
       ['memberIds', 'array-contains', uid],
       ['lastMessageAt', '>', storedTime(0)],
     ],
-    orderBy: [
-      ['lastMessageAt', 'desc'],
-      [DOCUMENT_ID, 'desc'],
-    ],
-    limit: PAGE_SIZE,
+    ...pageByTime('lastMessageAt', PAGE_SIZE),
   };
 }
 

@@ -4,7 +4,8 @@ import { type Message, MESSAGE_PAGE, messagePath, refOf } from '@/domain/chat/me
 import { Refusal } from '@/domain/refusal';
 import { SECOND_MS } from '@/domain/time';
 import { selectViewerId } from '@/lib/account/sessionSlice';
-import { DOCUMENT_ID, type QuerySpec, type Stop, storedTime } from '@/lib/firebase/documents';
+import { type QuerySpec, type Stop, storedTime } from '@/lib/firebase/documents';
+import { pageByTime } from '@/lib/firebase/pageByTime';
 import type { AppThunk, RootState } from '@/lib/store/store';
 
 import { type Chat, chatChanged, chatClosed, chatOpened, selectChat } from './chatsSlice';
@@ -18,11 +19,7 @@ function newestMessages(state: RootState, { conversation }: Chat, since = 0): Qu
   return {
     collection: messagesPath(conversation.id),
     where: [['createdAt', '>=', storedTime(Math.max(joinedAt, since))]],
-    orderBy: [
-      ['createdAt', 'desc'],
-      [DOCUMENT_ID, 'desc'],
-    ],
-    limit: MESSAGE_PAGE,
+    ...pageByTime('createdAt', MESSAGE_PAGE),
   };
 }
 

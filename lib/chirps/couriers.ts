@@ -6,6 +6,7 @@ import { routes } from '@/domain/routes';
 import { selectAccount, selectViewerId } from '@/lib/account/sessionSlice';
 import { type Documents, SERVER_TIME, type Stop } from '@/lib/firebase/documents';
 import { withTimeout } from '@/lib/firebase/timeout';
+import { refusalText } from '@/lib/format/refusalText';
 import type { OutboxEntry } from '@/lib/outbox/entry';
 import { bundleReceived } from '@/lib/store/actions';
 import type { Courier } from '@/lib/store/appFeature';
@@ -14,7 +15,6 @@ import type { AppThunk } from '@/lib/store/store';
 import { toast, toastError } from '@/lib/store/toastsSlice';
 
 import { chirpDeleted, chirpPosted } from './ownChirpsSlice';
-import { refusalText } from './refusalText';
 
 function submissionOf({ payload, queuedAt }: OutboxEntry<'chirp'>, authorId: string, now: number): Submission {
   const { text, topics, isReport, town, replyToId, newsRef } = payload;

@@ -1,3 +1,4 @@
+import { pageByTime } from '@/lib/firebase/pageByTime';
 import { useLens } from '@/lib/mutes/useLens';
 import { useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
@@ -6,7 +7,7 @@ import { AUTHOR_PAGE_SIZE, type Chirp } from '@/domain/chirps/chirp';
 import { distinct } from '@/domain/collections';
 import { PAGE_SIZE } from '@/domain/limits';
 import type { Topic } from '@/domain/topics';
-import { DOCUMENT_ID, type QuerySpec, storedTime } from '@/lib/firebase/documents';
+import type { QuerySpec } from '@/lib/firebase/documents';
 import { selectChirp } from '@/lib/store/entities';
 import { useAppSelector } from '@/lib/store/hooks';
 import type { RootState } from '@/lib/store/store';
@@ -52,12 +53,7 @@ export const chirpPages =
     const chirps = await documents.list<Chirp>({
       collection: 'chirps',
       where,
-      orderBy: [
-        ['createdAt', direction],
-        [DOCUMENT_ID, direction],
-      ],
-      startAfter: cursor ? [storedTime(cursor.createdAt), cursor.id] : undefined,
-      limit: size,
+      ...pageByTime('createdAt', size, cursor, direction),
     });
     await dispatch(storeChirps(chirps));
     return { items: chirps.map(({ id }) => id), cursor: chirps[size - 1] ?? null };

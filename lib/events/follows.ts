@@ -3,14 +3,13 @@ import { type EventFollow, eventFollowPath, idsOfEvent } from '@/domain/events/c
 import type { NewsCluster } from '@/domain/news/news';
 import { selectViewerId } from '@/lib/account/sessionSlice';
 import type { Stop } from '@/lib/firebase/documents';
+import { pageByTime } from '@/lib/firebase/pageByTime';
 import { selectIsMarked, wishMark } from '@/lib/marks/marks';
 import { loadStory } from '@/lib/news/story';
 import { bundleReceived } from '@/lib/store/actions';
 import type { AppThunk, RootState } from '@/lib/store/store';
 import { attempt } from '@/lib/store/useAttempt';
 import type { PageLoader } from '@/lib/store/usePages';
-
-import { newestBy } from './newestBy';
 
 /** A follow can cost three reads: itself, its cluster and the one that this was merged into. */
 const FOLLOWS_PAGE_SIZE = 15;
@@ -77,7 +76,7 @@ export const loadFollowedEvents: PageLoader<string, EventFollow> =
     const follows = await documents.list<EventFollow>({
       collection: 'eventFollows',
       where: [['userId', '==', uid]],
-      ...newestBy('createdAt', FOLLOWS_PAGE_SIZE, after),
+      ...pageByTime('createdAt', FOLLOWS_PAGE_SIZE, after),
     });
     const events = await Promise.all(follows.map(({ clusterId }) => dispatch(loadStory(clusterId))));
     const marks = Object.fromEntries(follows.map(({ clusterId }) => [eventFollowPath(uid, clusterId), true]));

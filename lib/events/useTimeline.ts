@@ -12,13 +12,12 @@ import type { Filters } from '@/lib/chirps/lists';
 import { storeChirps } from '@/lib/chirps/loading';
 import { selectOwnRecentChirps, selectShownChirp } from '@/lib/chirps/selectors';
 import { selectHasUncountedMark } from '@/lib/chirps/thread';
+import { pageByTime } from '@/lib/firebase/pageByTime';
 import { useLens } from '@/lib/mutes/useLens';
 import { useAppSelector } from '@/lib/store/hooks';
 import type { RootState } from '@/lib/store/store';
 import { type LiveSource, useLivePages } from '@/lib/store/useLivePages';
 import type { Pages } from '@/lib/store/usePages';
-
-import { newestBy } from './newestBy';
 
 export type TimelineFilter = 'all' | 'outlets' | 'reports' | 'chirps';
 
@@ -26,7 +25,7 @@ const articlesOf = (eventId: string): LiveSource<NewsItem, Moment> => ({
   query: (after) => ({
     collection: 'newsItems',
     where: [['clusterId', '==', eventId]],
-    ...newestBy('publishedAt', COVERAGE_PAGE.articles, after),
+    ...pageByTime('publishedAt', COVERAGE_PAGE.articles, after),
   }),
   prepare: (articles) => async () =>
     articles.map((article) => ({ id: article.id, createdAt: article.publishedAt, article })),
@@ -38,7 +37,7 @@ function chirpsOf(eventId: string, filter: TimelineFilter): LiveSource<Chirp, Mo
     query: (after) => ({
       collection: 'chirps',
       where: [['eventIds', 'array-contains', eventId], ['status', '==', 'visible'], ...kind],
-      ...newestBy('createdAt', COVERAGE_PAGE.chirps, after),
+      ...pageByTime('createdAt', COVERAGE_PAGE.chirps, after),
     }),
     prepare: (chirps) => async (dispatch, getState) => {
       await dispatch(storeChirps(chirps, (id) => selectHasUncountedMark(getState(), id)));

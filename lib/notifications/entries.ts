@@ -2,7 +2,8 @@ import { distinct } from '@/domain/collections';
 import { type Notification, NOTIFICATIONS_PAGE_SIZE } from '@/domain/notifications/notification';
 import type { NotifiedItems } from '@/domain/notifications/calls';
 import { receiveUnmarked } from '@/lib/chirps/loading';
-import { DOCUMENT_ID, type QuerySpec, storedTime } from '@/lib/firebase/documents';
+import type { QuerySpec } from '@/lib/firebase/documents';
+import { pageByTime } from '@/lib/firebase/pageByTime';
 import type { AppThunk } from '@/lib/store/store';
 import type { LiveSource } from '@/lib/store/useLivePages';
 
@@ -10,12 +11,7 @@ export function newestFirst(uid: string, after?: Notification): QuerySpec {
   return {
     collection: 'notifications',
     where: [['userId', '==', uid]],
-    orderBy: [
-      ['createdAt', 'desc'],
-      [DOCUMENT_ID, 'desc'],
-    ],
-    startAfter: after && [storedTime(after.createdAt), after.id],
-    limit: NOTIFICATIONS_PAGE_SIZE,
+    ...pageByTime('createdAt', NOTIFICATIONS_PAGE_SIZE, after),
   };
 }
 

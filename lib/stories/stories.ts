@@ -1,6 +1,6 @@
 import { PAGE_SIZE } from '@/domain/limits';
 import type { ServedStory, StoryView } from '@/domain/stories/story';
-import { DOCUMENT_ID, storedTime } from '@/lib/firebase/documents';
+import { pageByTime } from '@/lib/firebase/pageByTime';
 import { ensureUsers } from '@/lib/people/users';
 import type { AppThunk } from '@/lib/store/store';
 import type { PageLoader } from '@/lib/store/usePages';
@@ -27,12 +27,7 @@ export const viewsLoader =
     const items = await documents.list<StoryView>({
       collection: 'storyViews',
       where: [['storyId', '==', storyId]],
-      orderBy: [
-        ['viewedAt', 'desc'],
-        [DOCUMENT_ID, 'desc'],
-      ],
-      startAfter: last ? [storedTime(last.viewedAt), last.id] : undefined,
-      limit: PAGE_SIZE,
+      ...pageByTime('viewedAt', PAGE_SIZE, last && { id: last.id, createdAt: last.viewedAt }),
     });
     await dispatch(ensureUsers(items.map(({ viewerId }) => viewerId)));
     return { items, cursor: items[PAGE_SIZE - 1] ?? null };

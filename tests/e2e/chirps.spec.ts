@@ -7,10 +7,10 @@ import { HOUR_MS } from '@/domain/time';
 import type { ServerContext } from '@/functions/src/core/feature';
 
 import { expect, expectAccessible, goOffline, goOnline, test } from './fixtures';
+import { button } from './locators';
 
 const RED = 'rgb(241, 94, 94)';
 
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const row = (page: Page, text: string) => page.getByRole('article').filter({ hasText: text });
 const textBox = (page: Page) => page.getByRole('textbox', { name: 'Chirp text' });
 const replyBox = (page: Page) => page.getByRole('textbox', { name: 'Your reply' });

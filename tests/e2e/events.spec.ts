@@ -11,6 +11,7 @@ import { moderatedChirp } from '@/functions/src/chirps/withdrawal';
 import { runCall } from '@/functions/src/core/run';
 
 import { expect, expectAccessible, goOffline, goOnline, test } from './fixtures';
+import { button } from './locators';
 
 const IN_CARLISLE = { permissions: ['geolocation'], geolocation: { latitude: 54.895, longitude: -2.938 } };
 const TALL = { viewport: { width: 390, height: 1400 } };
@@ -23,7 +24,6 @@ const HEADLINES = [
   'Terraces flooded in Carlisle after Eden bursts embankment',
 ];
 
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const row = (page: Page, text: string) => page.getByRole('article').filter({ hasText: text });
 const moment = (page: Page, text: string) => page.getByTestId('moment').filter({ hasText: text });
 const entry = (page: Page, text: string) => page.getByTestId('notification').filter({ hasText: text });

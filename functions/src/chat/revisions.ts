@@ -11,15 +11,12 @@ import {
   type MessageRef,
   refOf,
 } from '@/domain/chat/message';
+import { DELETED_COPY_KEPT_MS } from '@/domain/limits';
 import { Refusal } from '@/domain/refusal';
-import { DAY_MS } from '@/domain/time';
 import { deleteMatching, readDoc } from '@/functions/src/core/documents';
 import type { Callable, Job, ServerContext } from '@/functions/src/core/feature';
 
 import { requireMembership } from './conversations';
-
-/** How long a deleted message's words can still be reported. */
-const KEPT_FOR_REPORTS_MS = DAY_MS;
 
 export const WITHHELD = 'withheldMessages';
 
@@ -70,7 +67,7 @@ export function markDeleted({ db, clock }: ServerContext, ref: MessageRef): Prom
     tx.set(db.doc(withheldPath(ref)), {
       senderId: message.senderId,
       text: message.text ?? withheld?.text ?? '',
-      keepUntil: new Date(clock.now() + KEPT_FOR_REPORTS_MS),
+      keepUntil: new Date(clock.now() + DELETED_COPY_KEPT_MS),
     });
   });
 }

@@ -9,7 +9,7 @@ import type { ServerContext } from '@/functions/src/core/feature';
 import { readMarks } from '@/functions/src/core/marks';
 
 /** The viewer's likes and reposts of some Chirps. */
-export function readChirpMarks(db: Firestore, viewerId: string, chirpIds: string[]): Promise<Record<string, boolean>> {
+function readChirpMarks(db: Firestore, viewerId: string, chirpIds: string[]): Promise<Record<string, boolean>> {
   return readMarks(db, ['likes', 'chirps'], viewerId, chirpIds);
 }
 

@@ -1,6 +1,6 @@
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 
-import { DELETED_COPY_KEPT_MS } from '@/domain/chirps/retention';
+import { DELETED_COPY_KEPT_MS } from '@/domain/limits';
 import type { Reel, ReelComment } from '@/domain/reels/reel';
 import { readDoc } from '@/functions/src/core/documents';
 import type { Moderated, ServerContext } from '@/functions/src/core/feature';

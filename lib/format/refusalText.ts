@@ -2,7 +2,7 @@ import type { RefusalReason } from '@/domain/refusal';
 import { MINUTE_MS } from '@/domain/time';
 import { clockTime } from '@/lib/format/time';
 
-/** Why a Chirp was not posted and, after a rate limit, from which minute it can be. */
+/** Why a Chirp or Reel was not posted and, after a rate limit, from which minute it can be. */
 export function refusalText({ message, retryAt }: RefusalReason, now: number): string {
   if (retryAt === null) return message;
   if (retryAt <= now) return 'You had reached the posting limit. You can post again now.';

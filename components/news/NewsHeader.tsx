@@ -14,7 +14,7 @@ import { NewsFacts } from './NewsFacts';
 import { NewsPicture } from './NewsPicture';
 
 /** A story in its lead article's words, and what can be done with it. */
-export function StoryHeader({ story }: { story: NewsCluster }): ReactElement {
+export function NewsHeader({ story }: { story: NewsCluster }): ReactElement {
   const { value: lead } = useLoad(useMemo(() => loadArticle(story.leadItemId), [story.leadItemId]));
   return (
     <View className="gap-3">

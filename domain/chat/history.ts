@@ -1,4 +1,6 @@
-import { type Message, MESSAGE_PAGE, newestFirst } from './message';
+import { newestFirst } from '@/domain/order';
+
+import { type Message, MESSAGE_PAGE } from './message';
 
 /** What a device holds of a chat: a run of messages, newest first, with none missing in between. */
 export interface History {

@@ -71,8 +71,3 @@ export function isGroupEvent(kind: Message['kind']): kind is GroupEvent {
 export function isIncoming(message: Message, uid: string): boolean {
   return message.senderId !== uid && message.status === 'sent' && !isGroupEvent(message.kind);
 }
-
-/** The server's time, then the id: the same order on every device, whatever its clock says. */
-export function newestFirst(one: Message, other: Message): number {
-  return other.createdAt - one.createdAt || (one.id < other.id ? 1 : -1);
-}

@@ -1,4 +1,4 @@
-import { newestFirst, type Posted } from '@/domain/feed/order';
+import { newestFirst, type Posted } from '@/domain/order';
 import type { NewsCluster, NewsItem } from '@/domain/news/news';
 import type { Subject } from '@/domain/people/lens';
 

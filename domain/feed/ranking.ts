@@ -1,8 +1,7 @@
 import type { NewsCluster } from '@/domain/news/news';
+import { newestFirst } from '@/domain/order';
 import { HOUR_MS } from '@/domain/time';
 import type { Topic } from '@/domain/topics';
-
-import { newestFirst } from './order';
 
 /** For you takes its items from this long ago. */
 export const FEED_WINDOW_MS = 48 * HOUR_MS;

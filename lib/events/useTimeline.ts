@@ -5,7 +5,7 @@ import type { Chirp } from '@/domain/chirps/chirp';
 import { chirpSubject } from '@/domain/chirps/subject';
 import { COVERAGE_PAGE, idsOfEvent } from '@/domain/events/coverage';
 import { articleSubject, interleave, type Moment, shortestLane } from '@/domain/events/timeline';
-import { newestFirst } from '@/domain/feed/order';
+import { newestFirst } from '@/domain/order';
 import type { NewsCluster, NewsItem } from '@/domain/news/news';
 import type { Lens } from '@/domain/people/lens';
 import type { Filters } from '@/lib/chirps/lists';

@@ -1,4 +1,4 @@
-import type { Posted } from '@/domain/feed/order';
+import type { Posted } from '@/domain/order';
 
 import { DOCUMENT_ID, type QuerySpec, storedTime } from './documents';
 

@@ -1,6 +1,6 @@
 import { useCallback, useMemo, useState } from 'react';
 
-import { newestFirst, type Posted } from '@/domain/feed/order';
+import { newestFirst, type Posted } from '@/domain/order';
 import { describeFailure } from '@/domain/refusal';
 import type { QuerySpec, Stop } from '@/lib/firebase/documents';
 

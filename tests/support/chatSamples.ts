@@ -1,5 +1,6 @@
 import type { Conversation } from '@/domain/chat/conversation';
-import { type Message, newestFirst } from '@/domain/chat/message';
+import { type Message } from '@/domain/chat/message';
+import { newestFirst } from '@/domain/order';
 import { Refusal } from '@/domain/refusal';
 import type { Documents, Fields, QuerySpec, StoredTime } from '@/lib/firebase/documents';
 

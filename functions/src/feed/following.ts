@@ -1,7 +1,7 @@
 import type { Chirp } from '@/domain/chirps/chirp';
 import { chirpSubject } from '@/domain/chirps/subject';
 import type { FollowingCursor } from '@/domain/feed/calls';
-import { newestFirst } from '@/domain/feed/order';
+import { newestFirst } from '@/domain/order';
 import { PAGE_SIZE } from '@/domain/limits';
 
 import { lookUpOriginals } from './lookUp';

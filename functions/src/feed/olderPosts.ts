@@ -2,7 +2,7 @@ import { FieldPath, type Firestore, type Query } from 'firebase-admin/firestore'
 
 import type { Chirp } from '@/domain/chirps/chirp';
 import { chunk, MAX_IN_VALUES } from '@/domain/collections';
-import { newestFirst, type Posted } from '@/domain/feed/order';
+import { newestFirst, type Posted } from '@/domain/order';
 import { PAGE_SIZE } from '@/domain/limits';
 import { fromStored } from '@/domain/stored';
 import { inPages } from '@/functions/src/core/documents';

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 
 import { type History, withNewest, withOlder } from '@/domain/chat/history';
-import { MESSAGE_PAGE, messageKey, newestFirst, parseMessageKey } from '@/domain/chat/message';
+import { MESSAGE_PAGE, messageKey, parseMessageKey } from '@/domain/chat/message';
+import { newestFirst } from '@/domain/order';
 import { aMessage } from '@/tests/support/chatSamples';
 
 const pageUpTo = (newest: number) =>

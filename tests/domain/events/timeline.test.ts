@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { interleave, shortestLane } from '@/domain/events/timeline';
-import { newestFirst } from '@/domain/feed/order';
+import { newestFirst } from '@/domain/order';
 
 const PAGE = 3;
 

@@ -1,5 +1,6 @@
 import { deviceDatabase } from '@/db/deviceDatabase';
 import { startSession } from '@/lib/account/session';
+import { opensOnFeed } from '@/lib/device/openingLink';
 import { quickStorage } from '@/lib/device/quickStorage';
 import { withFeedHeadStart } from '@/lib/launch/feedHeadStart';
 import { keepFirstScreen } from '@/lib/launch/firstScreen';
@@ -10,7 +11,7 @@ import { watchDevice } from './watchDevice';
 
 /** The database and the session start opening at once, while React is still building the first screen. */
 export function startStore(services: AppServices): AppStore {
-  const firebase = withFeedHeadStart(services.firebase);
+  const firebase = opensOnFeed() ? withFeedHeadStart(services.firebase) : services.firebase;
   const store = createAppStore(
     { ...services, firebase },
     deviceDatabase(),

@@ -14,7 +14,7 @@ export const PRIVACY: LegalText = {
     'A chat is open only to its members. Messages are not end-to-end encrypted: they are stored on our servers, and moderators see one, with the few before it, if a member reports it.',
   ],
   'What only you can see': [
-    'Your city, saved and watched Reels, mutes, followed events, settings and the tokens that pushes are sent to. A push names who wrote to you, never what they wrote.',
+    'Your city, saved and watched Reels, mutes, followed events, answers to community reports (others see only the totals), settings and the tokens that pushes are sent to. A push names who wrote to you, never what they wrote.',
   ],
   'Your location': [
     'If you allow it, your rough position is sent once to find the nearest town, and is not stored. A community report shows that town’s centre. You can pick a town by hand instead.',
@@ -26,7 +26,7 @@ export const PRIVACY: LegalText = {
     'If the app crashes, Sentry may be sent the kind of error, where in the code it happened and your device’s model. It gets none of your text, places or tokens.',
   ],
   'How long things are kept': [
-    `A deleted Chirp’s text is kept for 24 hours, out of everyone’s sight, so that it can still be reported. A report keeps a copy of what was reported, for staff only, for ${REPORTS_KEPT_DAYS} days. Notifications are kept for ${NOTIFICATIONS_KEPT_MS / DAY_MS} days.`,
+    `A deleted Chirp’s text is kept for 24 hours, out of everyone’s sight, so that it can still be reported. A report keeps a copy of what was reported, for staff only, for ${REPORTS_KEPT_DAYS} days after the last report or decision, even if the account is deleted. Notifications are kept for ${NOTIFICATIONS_KEPT_MS / DAY_MS} days.`,
     'Your device keeps recent feed items, messages and drafts so that the app works offline. Signing out wipes them.',
     'Deleting your account erases your profile, private data and media within 24 hours, and leaves a “deleted user” placeholder where your Chirps were. Text messages that you sent stay with their recipients under that name.',
   ],

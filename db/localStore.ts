@@ -8,6 +8,8 @@ export type OutboxRow = Omit<typeof outbox.$inferSelect, 'seq'>;
 export interface DatabaseFile {
   open(): Promise<Database>;
   destroy(): Promise<void>;
+  /** For a file that browser tabs share: it has passed to this one, or another has asked for it to be wiped. */
+  watch?(listeners: { onAvailable(): void; onWipeDue(): void }): void;
 }
 
 /**
@@ -17,6 +19,7 @@ export interface DatabaseFile {
 export interface LocalStore {
   /** Says whose data is kept from now on, first wiping anyone else's. */
   claim(ownerId: string): Promise<boolean>;
+  /** Deletes everything, and keeps nothing more until the next claim. */
   wipe(): Promise<boolean>;
   readValue<Value>(key: string): Promise<Value | null>;
   /** Null removes the value. */
@@ -34,6 +37,8 @@ export interface LocalStore {
 const OWNER_KEY = 'owner';
 
 function isCorruption(error: unknown): boolean {
+  // SQLite keeps no checksums, so damage inside a row shows only as JSON that cannot be parsed.
+  if (error instanceof SyntaxError) return true;
   return error instanceof Error && (/malformed|not a database/i.test(error.message) || isCorruption(error.cause));
 }
 
@@ -48,34 +53,68 @@ async function emptyTables(db: Database): Promise<void> {
   });
 }
 
-/** `onReset` is told when a corrupt file had to be replaced by an empty one. */
-export function createLocalStore(file: DatabaseFile, onReset: () => void): LocalStore {
-  let database = file.open();
-  let queue: Promise<unknown> = database.catch(() => undefined);
-  let owner: string | null = null;
+/**
+ * `onReset` is told when a corrupt file had to be replaced by an empty one, and `onAvailable` when a file that was out
+ * of reach at the start no longer is.
+ */
+export function createLocalStore(file: DatabaseFile, onReset: () => void, onAvailable?: () => void): LocalStore {
+  let database: Database | null = null;
+  let queue: Promise<unknown> = Promise.resolve();
+  /** Undefined until the first claim, and null after a wipe. */
+  let owner: string | null | undefined;
+  let ownerIsChecked = false;
 
-  async function replaceFile(): Promise<Database> {
-    await file.destroy();
-    const db = await file.open();
-    if (owner) await db.insert(savedValues).values({ key: OWNER_KEY, body: owner });
-    onReset();
-    return db;
+  function destroyFile(): Promise<void> {
+    database = null;
+    ownerIsChecked = false;
+    return file.destroy();
+  }
+
+  /** Rejects until the file is known to be the owner's, so a claim that failed shows them nothing of anyone else's. */
+  async function connection(): Promise<Database> {
+    if (owner === null) throw new Error('Nothing is kept between a wipe and the next claim.');
+    database ??= await file.open();
+    if (owner === undefined || ownerIsChecked) return database;
+
+    const lastOwner = await valueOf(database, OWNER_KEY);
+    if (lastOwner !== owner) {
+      await (lastOwner === null ? emptyTables(database) : destroyFile());
+      database ??= await file.open();
+      await database.insert(savedValues).values({ key: OWNER_KEY, body: owner });
+    }
+    ownerIsChecked = true;
+    return database;
   }
 
   // One at a time, since all statements share one connection and so would share a transaction.
-  function run<Result>(work: (db: Database) => Promise<Result>, fallback: Result): Promise<Result> {
-    const result = queue
-      .then(async () => work(await database))
-      .catch(async (error: unknown) => {
-        // Drizzle's own message quotes the statement's values, which are people's words, so only its cause is read.
-        if (!isCorruption(error instanceof Error ? (error.cause ?? error) : error)) throw error;
-        database = replaceFile();
-        return work(await database);
-      })
-      .catch(() => fallback);
+  function inTurn<Result>(work: () => Promise<Result>, fallback: Result): Promise<Result> {
+    const result = queue.then(work).catch(() => fallback);
     queue = result;
     return result;
   }
+
+  const run = <Result>(work: (db: Database) => Promise<Result>, fallback: Result): Promise<Result> =>
+    inTurn(async () => {
+      try {
+        return await work(await connection());
+      } catch (error) {
+        // Drizzle's own message quotes the statement's values, which are people's words, so only its cause is read.
+        if (!isCorruption(error instanceof Error ? (error.cause ?? error) : error)) throw error;
+        await destroyFile();
+        onReset();
+        return work(await connection());
+      }
+    }, fallback);
+
+  // Deleting rows would leave their bytes in the file, and needs room that a full disk doesn't have.
+  const wipe = (): Promise<boolean> =>
+    inTurn(async () => {
+      owner = null;
+      await destroyFile();
+      return true;
+    }, false);
+
+  file.watch?.({ onAvailable: () => onAvailable?.(), onWipeDue: () => void wipe() });
 
   const write = (work: (db: Database) => PromiseLike<unknown>): Promise<boolean> =>
     run(async (db) => {
@@ -84,14 +123,14 @@ export function createLocalStore(file: DatabaseFile, onReset: () => void): Local
     }, false);
 
   return {
-    claim: (ownerId) =>
-      write(async (db) => {
+    claim(ownerId) {
+      queue = queue.then(() => {
         owner = ownerId;
-        if ((await valueOf(db, OWNER_KEY)) === ownerId) return;
-        await emptyTables(db);
-        await db.insert(savedValues).values({ key: OWNER_KEY, body: ownerId });
-      }),
-    wipe: () => write(emptyTables),
+        ownerIsChecked = false;
+      });
+      return run(async () => true, false);
+    },
+    wipe,
 
     readValue: <Value>(key: string) => run((db) => valueOf<Value>(db, key), null),
     writeValue: (key, body) =>

@@ -4,6 +4,7 @@ import type { User } from '@/domain/people/user';
 import type { Stop } from '@/lib/firebase/documents';
 import { bundleReceived, sessionEnded } from '@/lib/store/actions';
 import type { AppThunk } from '@/lib/store/store';
+import { toastError } from '@/lib/store/toastsSlice';
 
 import { accountChanged, phaseChanged, selectAccount, selectPhase, selectViewerId } from './sessionSlice';
 
@@ -37,8 +38,7 @@ export const endSession =
   async (dispatch, _getState, { identity, local, outbox }) => {
     outbox.stop();
     dispatch(sessionEnded({ onPurpose: true }));
-    await identity.signOut();
-    await local.wipe();
+    await Promise.all([local.wipe(), identity.signOut()]);
   };
 
 export const loadAccount =
@@ -54,6 +54,13 @@ export const loadAccount =
     }
   };
 
+const warnOfUnsent =
+  (): AppThunk<Promise<void>> =>
+  async (dispatch, _getState, { local }) => {
+    const unsent = await local.readOutbox();
+    if (unsent.length > 0) dispatch(toastError('You’ve been signed out. Sign in again to send what’s waiting.'));
+  };
+
 const identityChanged =
   (uid: string | null): AppThunk =>
   (dispatch, getState, { local, outbox }) => {
@@ -65,6 +72,7 @@ const identityChanged =
       dispatch(sessionEnded({ onPurpose: false }));
       void local.writeValue(ACCOUNT_KEY, null);
       void local.clearLists();
+      if (uid === null) void dispatch(warnOfUnsent());
     }
     if (uid === null) return;
     void local.claim(uid);

@@ -36,13 +36,20 @@ export class Outbox {
 
   constructor(private readonly host: OutboxHost) {}
 
-  /** Picks up what an earlier run left, ahead of anything added meanwhile. */
-  async start(): Promise<void> {
-    const session = (this.session = new Set());
+  start(): Promise<void> {
+    this.session = new Set();
+    return this.restore();
+  }
+
+  /** Picks up what an earlier run left, ahead of anything added meanwhile, and saves what could not be saved before. */
+  async restore(): Promise<void> {
+    const { session } = this;
+    if (!session) return;
     this.restored = this.host.local.readOutbox().then((rows) => {
       if (this.session !== session) return;
       const earlier = (rows as OutboxEntry[]).filter(({ id }) => !this.find(id));
       if (earlier.length > 0) this.publish([...earlier, ...this.entries]);
+      this.entries.filter(({ id }) => this.unsaved.has(id)).forEach((entry) => void this.save(entry));
     });
     await this.restored;
     this.sendAll();
@@ -68,8 +75,7 @@ export class Outbox {
     };
     this.revive((other) => other.lane === entry.lane);
     this.publish([...this.entries, entry]);
-    const saving = this.host.local.writeOutbox(entry);
-    this.saved = saving;
+    const saving = this.save(entry);
     this.sendAll();
     if (await saving) return true;
     this.unsaved.add(entry.id);
@@ -112,11 +118,17 @@ export class Outbox {
     this.host.onChange(entries);
   }
 
+  private save(entry: OutboxEntry): Promise<boolean> {
+    const saving = this.host.local.writeOutbox(entry);
+    this.saved = saving.then((kept) => kept && this.unsaved.delete(entry.id));
+    return saving;
+  }
+
   private change(entry: OutboxEntry, changes: Partial<OutboxEntry>): void {
     if (!this.find(entry.id)) return;
     const changed = { ...entry, ...changes };
     this.publish(this.entries.map((other) => (other.id === entry.id ? changed : other)));
-    this.saved = this.host.local.writeOutbox(changed);
+    void this.save(changed);
     if (changed.state !== 'sending') this.host.onGaveUp(changed);
   }
 

@@ -44,8 +44,13 @@ export function createAppStore(
     return courier;
   }
 
-  const local = createLocalStore(database, () =>
-    store.dispatch(toastError('Saved items on this device were damaged and have been cleared, with anything unsent.')),
+  const local = createLocalStore(
+    database,
+    () =>
+      store.dispatch(
+        toastError('Saved items on this device were damaged and have been cleared, with anything unsent.'),
+      ),
+    (): void => void outbox.restore(),
   );
   const outbox = new Outbox({
     local,

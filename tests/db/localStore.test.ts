@@ -75,3 +75,33 @@ test('a database that another tab holds is left alone', async () => {
   expect(await local.writeValue('draft', 'text')).toBe(false);
   expect(destroy).not.toHaveBeenCalled();
 });
+
+test('a claim that fails shows the newcomer nothing of the last person’s', async () => {
+  const file = memoryDatabase();
+  const local = createLocalStore(file, jest.fn());
+  await local.claim('ada');
+  await local.writeOutbox(row('a'));
+  file.fault = 'database or disk is full';
+  expect(await local.claim('bea')).toBe(false);
+  file.fault = null;
+  expect(await local.readOutbox()).toEqual([]);
+});
+
+test('a wipe works on a full disk, and a write that trails it is not kept', async () => {
+  const file = memoryDatabase();
+  const local = createLocalStore(file, jest.fn());
+  await local.writeValue('draft', 'mine');
+  file.fault = 'database or disk is full';
+  expect(await Promise.all([local.wipe(), local.writeList('feed', [1])])).toEqual([true, false]);
+
+  const next = createLocalStore(file, jest.fn());
+  expect(await Promise.all([next.readValue('draft'), next.readList('feed')])).toEqual([null, []]);
+});
+
+test('a row whose text is damaged counts as corruption', async () => {
+  const file = memoryDatabase();
+  await (await file.open()).run(`INSERT INTO saved_values VALUES ('draft', '{"text": ¥¥')`);
+  const onReset = jest.fn();
+  expect(await createLocalStore(file, onReset).readValue('draft')).toBeNull();
+  expect(onReset).toHaveBeenCalledTimes(1);
+});

@@ -79,7 +79,13 @@ export function createFirestoreDocuments(app: FirebaseApp, timeoutMs = REQUEST_T
 
   // `setDoc` never settles offline, and lands later out of order. A transaction with no read is one commit that fails.
   function commit(write: (tx: Transaction) => void): Promise<void> {
-    return request(() => runTransaction(db, async (tx) => void write(tx), { maxAttempts: 1 }));
+    // The SDK sends one commit at a time. One that timed out behind a stalled one must not go out after all.
+    let wanted = true;
+    async function writeIfWanted(tx: Transaction): Promise<void> {
+      if (!wanted) throw new Error('The write was given up on.');
+      write(tx);
+    }
+    return request(() => runTransaction(db, writeIfWanted, { maxAttempts: 1 })).finally(() => (wanted = false));
   }
 
   const documents: Documents = {

@@ -10,7 +10,7 @@ import type { ServerContext, Trigger } from '@/functions/src/core/feature';
 import { areBlocked } from '@/functions/src/people/circle';
 
 import { deriveContent } from './deriveContent';
-import { admittedDocument, type ChirpFields, readChirp } from './stored';
+import { admittedDocument, type ChirpFields, readChirp, refusedDocument } from './stored';
 
 async function checkReply({ db }: ServerContext, tx: Transaction, authorId: string, parentId: string): Promise<void> {
   // Read outside the transaction, which would otherwise hold up every like of a busy Chirp.
@@ -39,8 +39,7 @@ async function verdictOn(ctx: ServerContext, tx: Transaction, id: string, submis
     return admittedDocument(await accept(ctx, tx, id, submission));
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
-    // The author's device still has the text, so the server keeps none of it.
-    return { authorId: submission.authorId, refusal: error.toReason(), refusedAt: new Date(ctx.clock.now()) };
+    return refusedDocument(submission.authorId, error, ctx.clock.now());
   }
 }
 

@@ -3,6 +3,7 @@ import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import type { Chirp } from '@/domain/chirps/chirp';
 import { BLANK_CHIRP } from '@/domain/chirps/content';
 import { type ChirpDocument, isAdmitted } from '@/domain/chirps/submission';
+import type { Refusal } from '@/domain/refusal';
 import { readDoc } from '@/functions/src/core/documents';
 import { touched } from '@/functions/src/core/tally';
 
@@ -19,6 +20,11 @@ export function admittedDocument({ id, createdAt, writtenAt = createdAt, ...fiel
     createdAt: new Date(createdAt),
     ...touched(),
   };
+}
+
+/** What stands in a submission's place. The author's device still has the text, so the server keeps none of it. */
+export function refusedDocument(authorId: string, refusal: Refusal, now: number): object {
+  return { authorId, refusal: refusal.toReason(), refusedAt: new Date(now) };
 }
 
 /** Null also for a submission that has not been admitted. */

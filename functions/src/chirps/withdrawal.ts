@@ -6,11 +6,12 @@ import { type ChirpContent, contentOf, placeholderFields } from '@/domain/chirps
 import { type ChirpDocument, isAdmitted } from '@/domain/chirps/submission';
 import { DELETED_COPY_KEPT_MS } from '@/domain/limits';
 import { Refusal } from '@/domain/refusal';
+import { plainIdSchema } from '@/domain/schemas';
 import { readDoc } from '@/functions/src/core/documents';
 import type { Callable, Moderated, ServerContext } from '@/functions/src/core/feature';
 import { touched } from '@/functions/src/core/tally';
 
-import { readChirp } from './stored';
+import { readChirp, refusedDocument } from './stored';
 
 export const WITHDRAWN = 'withdrawnChirps';
 
@@ -35,7 +36,9 @@ function withdraw({ db, clock }: ServerContext, tx: Transaction, chirp: Chirp, s
   tx.update(db.doc(`chirps/${chirp.id}`), { ...placeholderFields(status), ...touched() });
 }
 
-/** It also takes back a submission that is still waiting, or that never arrived. */
+const TAKEN_BACK = new Refusal('not-found', 'You deleted this Chirp.');
+
+/** It also takes back a submission. A refusal then holds the id, since a stalled write of it may yet arrive. */
 export const deleteChirp: Callable<'deleteChirp'> = {
   access: 'member',
   input: deleteChirpSchema,
@@ -45,7 +48,9 @@ export const deleteChirp: Callable<'deleteChirp'> = {
       const chirp = await readDoc<ChirpDocument>(ctx.db, ref.path, tx);
       if (chirp && chirp.authorId !== uid)
         throw new Refusal('permission-denied', 'Only its author can delete a Chirp.');
-      if (!isAdmitted(chirp) || chirp.repostOfId) tx.delete(ref);
+      const isRepost = !plainIdSchema.safeParse(chirpId).success;
+      if (isRepost) tx.delete(ref);
+      else if (!isAdmitted(chirp)) tx.set(ref, refusedDocument(uid, TAKEN_BACK, ctx.clock.now()));
       else if (chirp.status !== 'removed') withdraw(ctx, tx, chirp, 'removed');
       return null;
     }),

@@ -44,7 +44,9 @@ function changesOnly(fields) {
 
 // An id made on a device. It has no underscore, so it can never take the place of a derived id.
 function isPlainId(id) {
-  return id is string && id.matches('[A-Za-z0-9]{1,64}');
+  // Ids are used as keys of JavaScript objects, where these names are taken.
+  return id is string && id.matches('[A-Za-z0-9]{1,64}')
+    && !id.matches('constructor|hasOwnProperty|isPrototypeOf|propertyIsEnumerable|toLocaleString|toString|valueOf');
 }
 
 // A mark's id is `owner_target`, which tells whose it is even before it exists.

@@ -57,3 +57,8 @@ test('the caps are those in domain/, and a full list can still be changed', asyn
   await assertFails(own('mutes/owner_m2').set(mute()));
   await assertSucceeds(own().set(mute()));
 });
+
+test('an id cannot be a name that every JavaScript object has', async () => {
+  for (const name of Object.getOwnPropertyNames(Object.prototype))
+    await assertFails(own(`mutes/owner_${name}`).set(mute()));
+});

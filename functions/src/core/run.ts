@@ -20,6 +20,14 @@ export function jobsOf(features: readonly Feature[]): Record<string, Job> {
   return Object.fromEntries(features.flatMap((feature) => Object.entries(feature.jobs ?? {})));
 }
 
+/** JSON can carry half of a surrogate pair, but Firestore fails any request that holds one. Each becomes U+FFFD. */
+function wellFormed<Value>(value: Value): Value {
+  if (typeof value === 'string') return value.toWellFormed() as Value;
+  if (typeof value !== 'object' || value === null) return value;
+  if (Array.isArray(value)) return value.map(wellFormed) as Value;
+  return Object.fromEntries(Object.entries(value).map(([name, field]) => [name, wellFormed(field)])) as Value;
+}
+
 export async function runCall<Name extends CallName>(
   ctx: ServerContext,
   uid: string,
@@ -37,7 +45,7 @@ export async function runCall<Name extends CallName>(
     const message = issue?.message ?? 'Invalid input';
     throw new Refusal('invalid-argument', field && !message.endsWith('.') ? `${field}: ${message}` : message);
   }
-  return callable.run(ctx, uid, parsed.data);
+  return callable.run(ctx, uid, wellFormed(parsed.data));
 }
 
 /** Runs every feature's handler for a write. One that fails stops no other, and has the event delivered again. */

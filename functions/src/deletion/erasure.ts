@@ -57,6 +57,7 @@ async function finishErasure(ctx: ServerContext, uid: string): Promise<void> {
 
 export const finishDeletions: Job = {
   everyMinutes: 10,
+  exclusive: true,
   async run(ctx) {
     const due = ctx.db.collection('deletions').where('dueAt', '<=', new Date(ctx.clock.now())).limit(ACCOUNTS_PER_RUN);
     await runAll((await readQuery<{ id: string }>(due)).map((deletion) => () => finishErasure(ctx, deletion.id)));

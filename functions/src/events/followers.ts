@@ -29,7 +29,7 @@ async function audiencesOf(db: Firestore, event: NewsCluster): Promise<Audience[
 async function tellFollowers(
   ctx: ServerContext,
   clusterId: string,
-  news: Pick<Notice, 'update' | 'subject' | 'headline'>,
+  news: Required<Pick<Notice, 'update' | 'subject' | 'headline'>>,
 ): Promise<void> {
   const event = await readEvent(ctx.db, clusterId);
   const audiences = event ? await audiencesOf(ctx.db, event) : [];
@@ -42,7 +42,13 @@ async function tellFollowers(
     path: routes.news(event.id),
     ...news,
   };
-  await ctx.db.runTransaction(async (tx) => audiences.forEach((audience) => startFanOut(ctx, tx, notice, audience)));
+  // A merge changes the notice's id, so the entries alone would not recognise an update that is delivered again.
+  const told = ctx.db.doc(`announcements/${clusterId}_${news.update.kind}_${news.update.id}`);
+  await ctx.db.runTransaction(async (tx) => {
+    if ((await tx.get(told)).exists) return;
+    tx.create(told, { noticeId: notice.id });
+    audiences.forEach((audience) => startFanOut(ctx, tx, notice, audience));
+  });
 }
 
 export const announceArticle: Trigger<NewsItem> = {

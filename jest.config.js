@@ -50,7 +50,8 @@ module.exports = {
       testEnvironment: 'node',
       roots: ['<rootDir>/tests'],
       testMatch: ['<rootDir>/tests/{console,dev,faults,functions,rules,scripts}/**/*.test.ts'],
-      moduleNameMapper,
+      // The fault tests run the app's store in Node.
+      moduleNameMapper: { ...moduleNameMapper, '^expo-crypto$': '<rootDir>/tests/support/nodeCrypto.js' },
       transform: { '\\.(tsx?|m?js|sql)$': '<rootDir>/tests/support/esbuildTransform.js' },
       transformIgnorePatterns: untransformedExcept(SERVER_ESM),
       setupFilesAfterEnv: ['<rootDir>/tests/support/setupShared.ts', '<rootDir>/dev/emulatorEnv.ts'],

@@ -18,31 +18,33 @@ import { people } from './people';
 import { reels } from './reels';
 import { search } from './search';
 import { stories } from './stories';
-import type { ServerContext } from './core/feature';
+import type { Feature, ServerContext } from './core/feature';
 import type { ServerServices } from './core/services';
+
+export const FEATURES: readonly Feature[] = [
+  account,
+  chat,
+  chirps,
+  deletion,
+  events,
+  feed,
+  local,
+  media,
+  moderation,
+  mutes,
+  news,
+  notifications,
+  people,
+  reels,
+  search,
+  stories,
+];
 
 export function createServerContext(app: App, services: ServerServices): ServerContext {
   return {
     ...services,
     db: getFirestore(app),
     auth: getAuth(app),
-    features: [
-      account,
-      chat,
-      chirps,
-      deletion,
-      events,
-      feed,
-      local,
-      media,
-      moderation,
-      mutes,
-      news,
-      notifications,
-      people,
-      reels,
-      search,
-      stories,
-    ],
+    features: FEATURES,
   };
 }

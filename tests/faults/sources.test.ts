@@ -12,7 +12,8 @@ import { SOURCES_AT_ONCE } from '@/functions/src/news/readNews';
 import { clustersIn, feedServerForTests, itemsIn, readAt } from '@/tests/functions/news/newsWorld';
 import { freshWorld } from '@/tests/support/world';
 
-const FULL = Boolean(process.env.FULL_FAULTS);
+import { FULL } from './support/size';
+
 const NOW = Date.UTC(2027, 0, 5, 12);
 const MEGABYTE = Buffer.alloc(2 ** 20, ' ');
 const GOOD = [{ title: 'Weir reopens', url: 'https://example.org/weir' }];

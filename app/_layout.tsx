@@ -3,9 +3,10 @@ import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect } from 'react';
 
 import { AppStack } from '@/components/shell/AppStack';
-import { ToastHost } from '@/components/shell/ToastHost';
+import { ToastHost, ToastTimer } from '@/components/shell/ToastHost';
 import { SheetHost } from '@/components/ui/SheetHost';
 import { closeSheet } from '@/components/ui/sheets';
+import { AddressTracker } from '@/lib/device/navigation';
 import { colors } from '@/lib/theme/tokens';
 
 export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
@@ -22,6 +23,8 @@ export default function RootLayout(): ReactElement {
       <StatusBar style="light" />
       <AppStack />
       <SheetHost overlay={<ToastHost />} />
+      <ToastTimer />
+      <AddressTracker />
     </ThemeProvider>
   );
 }

@@ -3,10 +3,16 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { classes } from '@/components/ui/classes';
+import { useFocusReturn } from '@/lib/device/focusReturn';
 
 /** On web a screen behind another is only covered, so a keyboard could still reach it. Invisible, it keeps its layout. */
 function Scene({ children }: { children: ReactNode }): ReactElement {
-  return <View className={classes('flex-1', !useIsFocused() && 'web:invisible')}>{children}</View>;
+  const inFront = useIsFocused();
+  return (
+    <View className={classes('flex-1', !inFront && 'web:invisible')} {...useFocusReturn(inFront)}>
+      {children}
+    </View>
+  );
 }
 
 /** A navigator's `screenLayout`. */

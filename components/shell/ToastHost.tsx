@@ -15,22 +15,29 @@ const BRIEF_MS = 2400;
 const LONG_MS = 5000;
 const FRAME = 'min-h-11 max-w-form flex-row items-center gap-2 rounded-3xl border border-white/15 bg-hover px-4 py-2.5';
 
+/** Announces each toast once, and ends it. `ToastHost` can't, as it is mounted anew whenever a sheet opens or closes. */
+export function ToastTimer(): null {
+  const dispatch = useAppDispatch();
+  const toast = useAppSelector((state) => state.toast);
+  useEffect(() => {
+    if (!toast) return;
+    const failed = toast.tone === 'error';
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    if (failed) haptic('error');
+    const timer = setTimeout(() => dispatch(toastEnded()), failed || toast.href ? LONG_MS : BRIEF_MS);
+    return () => clearTimeout(timer);
+  }, [dispatch, toast]);
+  return null;
+}
+
 function ToastPill({ toast: { message, tone, href } }: { toast: Toast }): ReactElement {
   const dispatch = useAppDispatch();
   const [shown] = useState(() => new Animated.Value(0));
-  const failed = tone === 'error';
-
-  useEffect(() => {
-    glide(shown, 1, 180).start();
-    AccessibilityInfo.announceForAccessibility(message);
-    if (failed) haptic('error');
-    const timer = setTimeout(() => dispatch(toastEnded()), failed || href ? LONG_MS : BRIEF_MS);
-    return () => clearTimeout(timer);
-  }, [dispatch, failed, href, message, shown]);
+  useEffect(() => glide(shown, 1, 180).start(), [shown]);
 
   const content = (
     <>
-      {failed && <Icon name="alert-circle" color="bad" size={18} />}
+      {tone === 'error' && <Icon name="alert-circle" color="bad" size={18} />}
       <Txt variant="small" weight="strong" className="shrink">
         {message}
       </Txt>

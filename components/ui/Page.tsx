@@ -2,11 +2,12 @@ import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { marginWheelProps } from '@/lib/device/marginWheel';
 import { useWindowTitle } from '@/lib/device/windowTitle';
 
 import { classes } from './classes';
 
-const COLUMNS = { form: 'max-w-form', reading: 'max-w-reading', grid: 'max-w-grid', full: '' };
+const COLUMNS = { form: 'max-w-form', reading: 'max-w-reading border-line lg:border-x', grid: 'max-w-grid', full: '' };
 
 interface PageProps {
   /** The browser tab's title. */
@@ -29,6 +30,7 @@ export function Page({ title, column = 'reading', tab, edgeToEdge, children }: P
       role="main"
       className={classes('flex-1', edgeToEdge ? 'bg-black' : 'bg-page')}
       style={edgeToEdge ? undefined : clearance}
+      {...marginWheelProps}
     >
       {/* Android draws edge to edge, where the window no longer shrinks for the keyboard, so both platforms pad. */}
       <KeyboardAvoidingView behavior="padding" className={classes('w-full flex-1 self-center', COLUMNS[column])}>

@@ -1,4 +1,5 @@
-import { router } from 'expo-router';
+import { router, useUnstableGlobalHref } from 'expo-router';
+import { useEffect } from 'react';
 
 import { routes } from '@/domain/routes';
 
@@ -6,11 +7,22 @@ const DOUBLE_TAP_MS = 400;
 const TAB_PATHS: readonly string[] = [routes.feed, routes.reels, routes.chats, routes.notifications, routes.ownProfile];
 
 let last = { href: '', at: 0 };
+let here = '';
 
-/** Opens a screen. A tab is returned to rather than stacked, and a double tap opens one screen. */
+/** Tells `goTo` which screen is showing, which the router says only to components. */
+export function AddressTracker(): null {
+  const href = useUnstableGlobalHref();
+  useEffect(() => void (here = href), [href]);
+  return null;
+}
+
+/** Opens a screen. A tab is returned to rather than stacked, and no screen is stacked on itself. */
 export function goTo(href: string): void {
+  if (href === here) return;
   if (TAB_PATHS.includes(href)) {
-    if (router.canDismiss()) router.dismissTo(href);
+    // The tabs can themselves be dismissed when they lie over a screen that was opened from a link.
+    const onTabs = TAB_PATHS.includes(here.replace(/\?.*/, ''));
+    if (!onTabs && router.canDismiss()) router.dismissTo(href);
     else router.navigate(href);
   } else if (href !== last.href || Date.now() - last.at > DOUBLE_TAP_MS) {
     router.push(href);

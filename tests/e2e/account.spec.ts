@@ -57,6 +57,13 @@ test('a refused sign-in offers a retry, and the link that was opened survives it
   await expect(page.getByText('@owen_p')).toBeVisible();
 });
 
+test('a search opened signed out keeps every character through the sign-in @news', async ({ page }) => {
+  const query = 'fish & chips + 100% #洪水';
+  await page.goto(`/search?q=${encodeURIComponent(query)}`);
+  await signInThroughProvider(page, /Owen Pritchard/);
+  await expect(page.getByRole('searchbox')).toHaveValue(query);
+});
+
 test('Edit profile asks before losing changes, and saves them @people', async ({ member, open, server }) => {
   const person = await member();
   const page = await open(person, '/settings');

@@ -1,0 +1,63 @@
+import { DESKTOP } from '@/dev/harness/browser';
+import { addChirp } from '@/dev/harness/chirps';
+import { addFollow } from '@/dev/harness/members';
+import { routes } from '@/domain/routes';
+
+import { expect, test } from './fixtures';
+import { button, shown } from './locators';
+
+test('the sidebar, Back and Forward work from a screen that was opened by its link @a11y', async ({ member, open }) => {
+  const page = await open(await member(), routes.topic('weather'), { viewport: DESKTOP });
+  for (const name of ['Notifications', 'Chats', 'Feed', 'Settings', 'Settings']) {
+    await page.getByRole('navigation').getByRole('link', { name }).click();
+    await expect(page).toHaveTitle(`${name} · Wrenwire`);
+  }
+  for (const name of ['Feed', 'Chats', 'Notifications', 'Weather']) {
+    await page.goBack();
+    await expect(page).toHaveTitle(`${name} · Wrenwire`);
+  }
+  await page.goForward();
+  await expect(page).toHaveTitle('Notifications · Wrenwire');
+});
+
+test('the keyboard comes back to where it left, and the wheel works beside the column @a11y', async ({
+  member,
+  open,
+}) => {
+  const page = await open(await member(), routes.topic('weather'), { viewport: DESKTOP });
+  const address = await page.getByRole('link', { name: 'Open thread' }).first().getAttribute('href');
+  const thread = page.locator(`a[href="${address}"]`);
+  await thread.press('Enter');
+  await expect(page).toHaveTitle('Chirp · Wrenwire');
+  await button(page, 'Back').press('Enter');
+  await expect(thread).toBeFocused();
+
+  await page.mouse.move(DESKTOP.width - 40, 400);
+  await page.mouse.wheel(0, 600);
+  await expect(thread).not.toBeInViewport();
+});
+
+test('by touch, a Chirp’s link is copied and the Chirp is shared to a chat @chat', async ({ server, member, open }) => {
+  const [viewer, friend] = await Promise.all([member(), member()]);
+  await addFollow(server, viewer.id, friend.id);
+  const path = routes.chirp(await addChirp(server, { authorId: friend.id, text: 'Swifts over the gasworks.' }));
+  const page = await open(viewer, path, {
+    hasTouch: true,
+    isMobile: true,
+    permissions: ['clipboard-read', 'clipboard-write'],
+  });
+  const tap = (name: string) => button(page, name).tap();
+
+  await tap('Share');
+  await tap('Copy link');
+  await expect(page.getByTestId('toast')).toHaveText('Link copied');
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(page.url());
+
+  await tap('Share');
+  await tap('Share to chat');
+  await page.getByRole('checkbox', { name: friend.displayName }).tap();
+  await tap('Send');
+  await page.getByRole('link', { name: `Sent to ${friend.displayName}` }).tap();
+  await expect(page).toHaveTitle(`${friend.displayName} · Wrenwire`);
+  await expect(shown(page, 'Swifts over the gasworks.')).toBeVisible();
+});

@@ -1,5 +1,6 @@
 import { addFollow } from '@/dev/harness/members';
 import type { SeedStep } from '@/dev/seed/seed';
+import { MINUTE_MS } from '@/domain/time';
 
 /** Whom each sample person follows. Maya is left a few to discover. */
 const FOLLOWS: Record<string, string[]> = {
@@ -18,8 +19,13 @@ const FOLLOWS: Record<string, string[]> = {
 };
 
 const seedFollows: SeedStep = async ({ ctx }) => {
+  const now = ctx.clock.now();
   await Promise.all(
-    Object.entries(FOLLOWS).flatMap(([followerId, followees]) => followees.map((id) => addFollow(ctx, followerId, id))),
+    Object.entries(FOLLOWS).flatMap(([followerId, followees], place) => {
+      // From minutes to weeks ago, so that follows are spread through everyone's notifications.
+      const clock = { now: () => now - 14 * 2 ** place * MINUTE_MS };
+      return followees.map((id) => addFollow({ ...ctx, clock }, followerId, id));
+    }),
   );
 };
 

@@ -31,7 +31,7 @@ export function SignInScreen(): ReactElement {
           <Button title={problem ? 'Try again' : 'Sign in'} feel="medium" busy={busy} onPress={signIn} />
           <View>
             <Txt variant="meta" color="faint" className="text-center">
-              New here? Signing in creates your account, and means that you accept these:
+              {'New here? Signing in creates your account.\nBy signing in, you accept these:'}
             </Txt>
             <View className="flex-row flex-wrap justify-center">
               {LEGAL_LINKS.map(({ short, title, href }) => (

@@ -35,7 +35,7 @@ export function NewChatScreen(): ReactElement {
 
   return (
     <Page title="New chat">
-      <PageHeader title="New chat" subtitle="Choose two or more people for a group" backTo={routes.chats} />
+      <PageHeader title="New chat" subtitle="Two or more make a group" backTo={routes.chats} />
       <PeoplePicker memberIds={[uid]} chosen={chosen} onChange={setChosen} />
       <View className="gap-3 border-t border-line px-4 py-3">
         {isGroup && <GroupNameField name={name} onChange={setName} onSubmit={start} />}

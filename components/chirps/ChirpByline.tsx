@@ -12,10 +12,10 @@ export function ChirpByline({ chirp: { authorId, createdAt } }: { chirp: Chirp }
   return (
     <>
       <UserName userId={authorId} />
-      <Txt variant="small" color="faint" numberOfLines={1} className="shrink-[9999]">
+      <Txt variant="small" color="faint" numberOfLines={1} className="min-w-9 shrink-[9999]">
         {author && `@${author.handle}`}
       </Txt>
-      <Age time={createdAt} prefix="· " className="shrink-0" />
+      <Age time={createdAt} prefix="· " />
     </>
   );
 }

@@ -53,7 +53,7 @@ function VisibleChirp({
       <Tap aria-hidden tabIndex={-1} href={profile} className="absolute left-3.5 top-2.5 rounded-full p-0.5">
         <UserAvatar userId={chirp.authorId} size={40} />
       </Tap>
-      <Tap href={profile} className="max-w-[88%] flex-row items-center gap-1 self-start -mb-[9px] pb-[11px] pt-3">
+      <Tap href={profile} className="max-w-[88%] flex-row items-center gap-1 self-start pb-0.5 pt-3">
         <ChirpByline chirp={chirp} />
       </Tap>
       <ChirpBody chirp={chirp} size="row" note={note} onPressText={() => goTo(routes.chirp(chirp.id))} />

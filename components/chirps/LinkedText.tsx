@@ -5,6 +5,7 @@ import { Txt, type TxtProps } from '@/components/ui/Txt';
 import { routes } from '@/domain/routes';
 import { spansOf, type TextSpan } from '@/domain/text/spans';
 import { linkProps } from '@/lib/device/linkProps';
+import { keptWhole } from '@/lib/format/direction';
 
 interface LinkedTextProps extends Omit<TxtProps, 'children'> {
   text: string;
@@ -26,7 +27,7 @@ export function LinkedText({ text, ...props }: LinkedTextProps): ReactElement {
           span.text
         ) : (
           <Text key={span.start} className={look} {...linkProps(hrefOf(span))}>
-            {span.text}
+            {keptWhole(span.text, text)}
           </Text>
         ),
       ),

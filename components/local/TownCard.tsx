@@ -22,17 +22,17 @@ export function TownCard({ town, items }: { town: Town; items: readonly LocalIte
     >
       <RangeDial items={items} />
       <View className="flex-1 gap-0.5">
+        <Txt variant="label" color="soft">
+          {range}
+        </Txt>
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-          <Txt variant="label" color="soft">
-            {range}
+          <Txt variant="title" numberOfLines={2}>
+            {town.city}
           </Txt>
           <Txt variant="small" weight="strong" color="link">
             Change
           </Txt>
         </View>
-        <Txt variant="title" numberOfLines={2}>
-          {town.city}
-        </Txt>
         <Txt variant="small" color="soft" numberOfLines={1}>
           {whereabouts(town)}
         </Txt>

@@ -73,7 +73,7 @@ export function EntryGroupRow({ group, isNew, onOpen }: EntryGroupRowProps): Rea
           </View>
           {isNew && <View role="img" aria-label="Unread" className="mr-1 h-2 w-2 self-center rounded-full bg-link" />}
         </Tap>
-        {newest.type === 'follow' && actor && <FollowButton userId={actor.id} className="mr-2" />}
+        {newest.type === 'follow' && actor && <FollowButton offerOnly userId={actor.id} className="mr-2" />}
       </View>
     </View>
   );

@@ -91,9 +91,10 @@ export function EntryDetail({ entry }: { entry: Notification }): ReactElement | 
   // People know what they wrote themselves, so that is only a reminder.
   const isOwn = chirp?.authorId === entry.userId;
   const correction = chirp?.correction?.text;
+  const outdated = Boolean(correction) || entry.type === 'resolved';
   return (
     <>
-      <Txt {...(isOwn || correction ? REMINDER : QUOTATION)} directionOf={quote}>
+      <Txt {...(isOwn || outdated ? REMINDER : QUOTATION)} directionOf={quote}>
         {quote}
       </Txt>
       {correction ? (

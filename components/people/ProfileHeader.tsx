@@ -62,7 +62,7 @@ function Actions({ user, own }: ProfileHeaderProps): ReactElement {
 }
 
 function Figure({ value, caption, href }: { value: string; caption: string; href?: string }): ReactElement {
-  const frame = 'flex-1 items-center justify-center px-1 py-3';
+  const frame = 'shrink grow items-center justify-center px-1 py-3';
   const content = (
     <>
       <Txt variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.3}>

@@ -36,7 +36,7 @@ export const UserName = memo(function UserName({
       weight={weight}
       color={user?.deleted ? 'soft' : 'ink'}
       numberOfLines={numberOfLines}
-      className="shrink"
+      className="min-w-0 shrink text-left"
     >
       {user ? nameOf(user) : '…'}
     </Txt>

@@ -35,7 +35,7 @@ export function ReelCaption({ reel }: { reel: Reel }): ReactElement {
             <Age time={createdAt} variant="meta" color="ink" />
           </View>
         </Tap>
-        <FollowButton userId={authorId} />
+        <FollowButton offerOnly userId={authorId} />
       </View>
       {caption ? (
         <LinkedText

@@ -34,7 +34,7 @@ export function SearchScreen({ query, chosenTab }: { query: string; chosenTab: s
       <View className="gap-3 px-4 pb-2">
         <SearchField
           label="Search"
-          placeholder="Chirps, people, news, hashtags"
+          placeholder="Chirps, people, news, tags"
           autoFocus={autoFocus}
           value={text}
           onChangeText={setText}

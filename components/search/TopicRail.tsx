@@ -16,7 +16,7 @@ import { tint } from '@/lib/theme/tokens';
 import { TOPIC_LOOK } from '@/lib/theme/topicLook';
 import { useShellWidth } from '@/lib/theme/useShellWidth';
 
-function TopicTile({ topic, count }: { topic: Topic; count: number }): ReactElement {
+function TopicTile({ topic, count }: { topic: Topic; count?: number }): ReactElement {
   const { icon, color } = TOPIC_LOOK[topic];
   return (
     <Tap
@@ -35,7 +35,7 @@ function TopicTile({ topic, count }: { topic: Topic; count: number }): ReactElem
           {topicLabel(topic)}
         </Txt>
         <Txt variant="meta" color="soft">
-          {count > 0 ? counted(count, 'Chirp') : 'Quiet today'}
+          {count ? counted(count, 'Chirp') : 'Browse'}
         </Txt>
       </View>
     </Tap>
@@ -45,7 +45,7 @@ function TopicTile({ topic, count }: { topic: Topic; count: number }): ReactElem
 /** Every topic, the trending ones first: a rail to swipe on a phone, and a grid where there is a mouse and room. */
 export function TopicRail({ trends }: { trends: Trends['topics'] }): ReactElement {
   const tiles = distinct([...trends.map(({ tag }) => tag), ...TOPICS]).map((topic) => (
-    <TopicTile key={topic} topic={topic} count={trends.find(({ tag }) => tag === topic)?.count24h ?? 0} />
+    <TopicTile key={topic} topic={topic} count={trends.find(({ tag }) => tag === topic)?.count24h} />
   ));
   if (useShellWidth() !== 'phone') return <View className="flex-row flex-wrap gap-2.5 px-4">{tiles}</View>;
   return (

@@ -28,6 +28,7 @@ export function PageHeader({ title, subtitle, tab, backTo, children }: PageHeade
           aria-level={1}
           numberOfLines={1}
           maxFontSizeMultiplier={1.3}
+          className="text-left"
         >
           {title}
         </Txt>

@@ -55,7 +55,7 @@ export function ReplyBox({
           </Txt>
           <TextBox
             multiline
-            className="absolute inset-0 h-full w-full px-4 py-[11px]"
+            className="absolute inset-0 h-full w-full px-4 py-[11px] web:placeholder:truncate"
             onKeyPress={(event) => {
               if (!isSubmitKey(event)) return;
               event.preventDefault();

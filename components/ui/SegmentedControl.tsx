@@ -55,6 +55,7 @@ export function SegmentedControl<Value extends string>({
               color={option.value === value ? 'ink' : 'faint'}
               numberOfLines={1}
               maxFontSizeMultiplier={1.3}
+              className={classes(options.length > 3 && 'max-[359px]:text-meta')}
             >
               {option.title}
             </Txt>

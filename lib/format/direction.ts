@@ -6,3 +6,8 @@ const RIGHT_TO_LEFT = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/;
 export function textDirection(text: string): 'ltr' | 'rtl' {
   return RIGHT_TO_LEFT.test(LETTER.exec(text)?.[0] ?? '') ? 'rtl' : 'ltr';
 }
+
+/** Isolates a piece that runs against its text, or its @ or # would be drawn at the wrong end. */
+export function keptWhole(piece: string, text: string): string {
+  return textDirection(piece) === textDirection(text) ? piece : `\u2068${piece}\u2069`;
+}

@@ -6,7 +6,7 @@ import type { ColorName } from './tokens';
 
 export const TOPIC_LOOK: Record<Topic, { icon: MaterialDesignIconsIconName; color: ColorName }> = {
   politics: { icon: 'bank-outline', color: 'violet' },
-  technology: { icon: 'chip', color: 'link' },
+  technology: { icon: 'laptop', color: 'link' },
   sports: { icon: 'soccer', color: 'good' },
   entertainment: { icon: 'movie-open-outline', color: 'heart' },
   business: { icon: 'chart-line', color: 'alert' },

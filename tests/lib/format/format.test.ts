@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time';
 import { compactCount } from '@/lib/format/count';
-import { textDirection } from '@/lib/format/direction';
+import { keptWhole, textDirection } from '@/lib/format/direction';
 import { shortAge } from '@/lib/format/time';
 
 test('counts are shortened without being overstated', () => {
@@ -37,4 +37,10 @@ test('direction comes from the first letter', () => {
     'ltr',
     'ltr',
   ]);
+});
+
+test('a mention or hashtag is isolated only where it runs against its text', () => {
+  expect(keptWhole('@maya', 'شكرًا @maya')).toBe('\u2068@maya\u2069');
+  expect(keptWhole('#طقس', 'Rain again #طقس')).toBe('\u2068#طقس\u2069');
+  expect(keptWhole('@maya', 'Thanks @maya')).toBe('@maya');
 });

@@ -28,7 +28,13 @@ function Action({
         <Icon name={icon} color={color} size={24} />
       </Glass>
       {count !== undefined && (
-        <Txt variant="meta" weight="strong" color="white" maxFontSizeMultiplier={1.3}>
+        <Txt
+          variant="meta"
+          weight="strong"
+          color="white"
+          maxFontSizeMultiplier={1.3}
+          className="overflow-hidden rounded-lg bg-black/55 px-1.5"
+        >
           {compactCount(count)}
         </Txt>
       )}

@@ -26,15 +26,10 @@ export function Notice({ message, tone = 'info', icon, action, className }: Noti
   return (
     <View
       role={tone === 'error' ? 'alert' : 'status'}
-      className={classes(
-        'flex-row flex-wrap items-center justify-end gap-x-2.5 rounded-xl border pl-3',
-        !action && 'pr-3',
-        surface,
-        className,
-      )}
+      className={classes('flex-row flex-wrap items-center justify-end rounded-xl border pl-3', surface, className)}
     >
       <Icon name={icon ?? usualIcon} color={color} size={18} />
-      <Txt variant="small" className="min-w-36 flex-1 py-2.5">
+      <Txt variant="small" className="min-w-36 flex-1 p-2.5">
         {message}
       </Txt>
       {action}

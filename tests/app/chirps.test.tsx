@@ -46,7 +46,7 @@ describe('a row', () => {
     const chirps = [aChirp('a', { text: '🚨 12 الطريق مغلق #Flood' })];
     const { currentPath } = await renderScreen(<ChirpRow chirpId="a" />, { bundle: { users, chirps } });
     expect(screen.getByText(/الطريق/)).toHaveStyle({ textAlign: 'right' });
-    fireEvent.press(screen.getByText('#Flood'));
+    fireEvent.press(screen.getByText('\u2068#Flood\u2069'));
     expect(currentPath()).toBe('/tag/flood');
   });
 

@@ -37,11 +37,18 @@ export function deviceDatabase(): DatabaseFile {
   let stopWaiting: () => void;
   const waited = new Promise<void>((resolve) => (stopWaiting = resolve));
 
+  async function wipeIfDue(): Promise<void> {
+    if (!localStorage.getItem(WIPE_DUE)) return;
+    await file.destroy();
+    localStorage.removeItem(WIPE_DUE);
+  }
+
   async function take(): Promise<void> {
     await holdLock(() => void delay(HANDOVER_MS).then(() => state === 'queued' && stopWaiting()));
     state = 'loading';
     void delay(LOAD_MS).then(stopWaiting);
     await file.load();
+    await wipeIfDue();
     state = 'held';
   }
   const taken = take();
@@ -52,20 +59,17 @@ export function deviceDatabase(): DatabaseFile {
     if (state !== 'held') throw new Error('This tab does not hold the database.');
   }
 
-  async function destroy(): Promise<void> {
-    localStorage.setItem(WIPE_DUE, String(Date.now()));
-    await requireHeld();
-    await file.destroy();
-    localStorage.removeItem(WIPE_DUE);
-  }
-
   return {
     async open() {
       await requireHeld();
-      if (localStorage.getItem(WIPE_DUE)) await destroy();
+      await wipeIfDue();
       return file.open();
     },
-    destroy,
+    async destroy() {
+      localStorage.setItem(WIPE_DUE, String(Date.now()));
+      await requireHeld();
+      await wipeIfDue();
+    },
     watch({ onAvailable, onWipeDue }) {
       waited.then(() => (state === 'held' ? undefined : taken.then(onAvailable))).catch(() => undefined);
       window.addEventListener('storage', ({ key, newValue }) => {

@@ -1,5 +1,5 @@
 import { router, useUnstableGlobalHref } from 'expo-router';
-import { useEffect } from 'react';
+import { useLayoutEffect } from 'react';
 
 import { routes } from '@/domain/routes';
 
@@ -12,7 +12,13 @@ let here = '';
 /** Tells `goTo` which screen is showing, which the router says only to components. */
 export function AddressTracker(): null {
   const href = useUnstableGlobalHref();
-  useEffect(() => void (here = href), [href]);
+  useLayoutEffect(() => {
+    here = href;
+    // A tap that comes after going back is no double tap.
+    return () => {
+      if (last.href === href) last = { href: '', at: 0 };
+    };
+  }, [href]);
   return null;
 }
 

@@ -1,7 +1,7 @@
 import type { PushPayload } from '@/domain/notifications/push';
 import type { FirebaseConnection } from '@/lib/firebase/connection';
 import type { Stop } from '@/lib/firebase/documents';
-import { newestFirst } from '@/lib/notifications/entries';
+import { newestFirst } from '@/lib/notifications/newestFirst';
 import type { PushService } from '@/lib/services/pushService';
 
 export interface LocalDelivery {

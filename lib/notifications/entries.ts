@@ -1,19 +1,11 @@
 import { distinct } from '@/domain/collections';
-import { type Notification, NOTIFICATIONS_PAGE_SIZE } from '@/domain/notifications/notification';
+import type { Notification } from '@/domain/notifications/notification';
 import type { NotifiedItems } from '@/domain/notifications/calls';
 import { receiveUnmarked } from '@/lib/chirps/loading';
-import type { QuerySpec } from '@/lib/firebase/documents';
-import { pageByTime } from '@/lib/firebase/pageByTime';
 import type { AppThunk } from '@/lib/store/store';
 import type { LiveSource } from '@/lib/store/useLivePages';
 
-export function newestFirst(uid: string, after?: Notification): QuerySpec {
-  return {
-    collection: 'notifications',
-    where: [['userId', '==', uid]],
-    ...pageByTime('createdAt', NOTIFICATIONS_PAGE_SIZE, after),
-  };
-}
+import { newestFirst } from './newestFirst';
 
 export function itemsNamedBy(entries: readonly Notification[]): NotifiedItems {
   const targets = (type: Notification['targetType']): string[] =>

@@ -8,7 +8,7 @@ import { createLocalPushSender } from '@/dev/push/localPushSender';
 import { createLocalPushService } from '@/dev/push/localPushService';
 import { createFirestoreDocuments } from '@/lib/firebase/firestoreDocuments';
 import type { Identity } from '@/lib/firebase/identity';
-import { newestFirst } from '@/lib/notifications/entries';
+import { newestFirst } from '@/lib/notifications/newestFirst';
 import { describePushContract } from '@/tests/support/pushContract';
 
 jest.mock('@/lib/device/notifications', () => ({ readDeviceToken: async () => 'device-token' }));

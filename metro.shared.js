@@ -15,6 +15,10 @@ module.exports = function metroConfigFor(projectRoot) {
       .filter(([name]) => name.startsWith('EXPO_PUBLIC_'))
       .sort(),
   );
+  // A module runs when it is first used, not at start.
+  config.transformer.getTransformOptions = async () => ({
+    transform: { experimentalImportSupport: true, inlineRequires: true },
+  });
   return withNativeWind(config, {
     input: path.join(__dirname, 'global.css'),
     configPath: path.join(__dirname, 'tailwind.config.js'),

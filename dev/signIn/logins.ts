@@ -13,7 +13,7 @@ export async function createLogin({ auth }: ServerContext, uid: string): Promise
 }
 
 /** A client signed in as `uid` with no browser. The Auth emulator takes an ID token's claims unsigned. */
-export async function signedInAuth(uid: string): Promise<Auth> {
+async function signedInAuth(uid: string): Promise<Auth> {
   const auth = initializeAuth(initializeApp(FIREBASE_OPTIONS, randomUUID()));
   connectAuthEmulator(auth, AUTH_URL, { disableWarnings: true });
   await createIdentity(auth).signIn(SIGN_IN_PROVIDER.providerId, JSON.stringify({ sub: uid }));

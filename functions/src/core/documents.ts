@@ -1,6 +1,12 @@
-import type { Firestore, Query, QueryDocumentSnapshot, Transaction } from 'firebase-admin/firestore';
+import {
+  FieldPath,
+  type Firestore,
+  type Query,
+  type QueryDocumentSnapshot,
+  type Transaction,
+} from 'firebase-admin/firestore';
 
-import { distinct } from '@/domain/collections';
+import { chunk, distinct, MAX_IN_VALUES } from '@/domain/collections';
 import { fromStored } from '@/domain/stored';
 
 const SWEEP_PAGE = 200;
@@ -24,6 +30,12 @@ export async function readDocs<Doc>(
 export async function readQuery<Doc>(query: Query, tx?: Transaction): Promise<Doc[]> {
   const { docs } = await (tx ? tx.get(query) : query.get());
   return docs.map((snapshot) => fromStored<Doc>(snapshot));
+}
+
+/** The query's documents that are among `ids`. It pays for those that it finds, where reading by id pays for all. */
+export async function readAmong<Doc>(query: Query, ids: readonly string[]): Promise<Doc[]> {
+  const queries = chunk(distinct(ids), MAX_IN_VALUES).map((group) => query.where(FieldPath.documentId(), 'in', group));
+  return (await Promise.all(queries.map((each) => readQuery<Doc>(each)))).flat();
 }
 
 /** Walks a query of any size in flat memory. */

@@ -1,9 +1,9 @@
-import { FieldPath, type Firestore, type Query } from 'firebase-admin/firestore';
+import type { Firestore } from 'firebase-admin/firestore';
 
 import type { Chirp } from '@/domain/chirps/chirp';
-import { chunk, distinct, MAX_IN_VALUES } from '@/domain/collections';
+import { distinct } from '@/domain/collections';
 import type { User } from '@/domain/people/user';
-import { readDocs, readQuery } from '@/functions/src/core/documents';
+import { readDocs } from '@/functions/src/core/documents';
 
 import type { Pool } from './pool';
 
@@ -26,10 +26,4 @@ export function lookUpOriginals(db: Firestore, pool: Pool, posts: readonly Chirp
 
 export function lookUpUsers(db: Firestore, pool: Pool, ids: readonly (string | undefined)[]): Promise<User[]> {
   return heldOrRead(db, 'users', ids, (id) => pool.users.get(id));
-}
-
-/** The query's documents that are among `ids`. It pays for those that it finds, where reading by id pays for all. */
-export async function readAmong<Doc>(query: Query, ids: readonly string[]): Promise<Doc[]> {
-  const queries = chunk(distinct(ids), MAX_IN_VALUES).map((group) => query.where(FieldPath.documentId(), 'in', group));
-  return (await Promise.all(queries.map((each) => readQuery<Doc>(each)))).flat();
 }

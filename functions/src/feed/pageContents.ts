@@ -4,9 +4,9 @@ import { distinct } from '@/domain/collections';
 import { newestBreaking } from '@/domain/feed/banner';
 import type { FeedPage } from '@/domain/feed/calls';
 import { type Like, likePath, markId } from '@/domain/marks';
-import { readDocs } from '@/functions/src/core/documents';
+import { readAmong, readDocs } from '@/functions/src/core/documents';
 
-import { lookUpUsers, readAmong } from './lookUp';
+import { lookUpUsers } from './lookUp';
 import { isNews } from './pool';
 import type { Reading, Selection } from './reading';
 import { readJustWithdrawn } from './withdrawn';

@@ -1,12 +1,11 @@
-import { distinct } from '@/domain/collections';
-import { canChange } from '@/domain/events/report';
 import type { Firestore } from 'firebase-admin/firestore';
 
 import type { Chirp } from '@/domain/chirps/chirp';
+import { distinct } from '@/domain/collections';
+import { canChange } from '@/domain/events/report';
 import { WITHDRAWN } from '@/functions/src/chirps/withdrawal';
-import { readDocs } from '@/functions/src/core/documents';
+import { readAmong, readDocs } from '@/functions/src/core/documents';
 
-import { readAmong } from './lookUp';
 import type { Pool } from './pool';
 
 /**

@@ -1,12 +1,10 @@
-import { gunzipSync, gzipSync } from 'node:zlib';
-
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
+
+import { cutIntoParts, packJson, unpackJson } from '@/functions/src/core/packedJson';
 
 import { type DeskState, NewsDesk } from './desk/desk';
 
 const PARTS = 'newsWindow';
-/** A document holds 1 MiB. */
-const PART_BYTES = 1_000_000;
 
 interface Part {
   revision: number;
@@ -25,7 +23,7 @@ export async function loadDesk(db: Firestore): Promise<PackedDesk> {
   const { docs } = await db.collection(PARTS).get();
   const parts = docs.sort((a, b) => Number(a.id) - Number(b.id)).map((part) => part.data() as Part);
   if (!parts[0]) return { desk: new NewsDesk(), revision: 0, partCount: 0 };
-  const state = JSON.parse(gunzipSync(Buffer.concat(parts.map(({ bytes }) => bytes))).toString()) as DeskState;
+  const state = unpackJson<DeskState>(parts.map(({ bytes }) => bytes));
   return { desk: new NewsDesk(state), revision: parts[0].revision, partCount: parts.length };
 }
 
@@ -38,20 +36,15 @@ export function saveDesk(
   loaded: PackedDesk,
   alongside: (tx: Transaction) => void,
 ): Promise<PackedDesk | null> {
-  const packed = gzipSync(JSON.stringify(loaded.desk.state()));
+  const parts = cutIntoParts(packJson(loaded.desk.state()));
   const revision = loaded.revision + 1;
-  const partCount = Math.ceil(packed.length / PART_BYTES);
   return db.runTransaction(async (tx) => {
     const [head] = await tx.getAll(db.doc(`${PARTS}/0`), { fieldMask: ['revision'] });
     if ((head?.get('revision') ?? 0) !== loaded.revision) return null;
 
-    for (let i = 0; i < Math.max(partCount, loaded.partCount); i += 1) {
-      const ref = db.doc(`${PARTS}/${i}`);
-      if (i < partCount)
-        tx.set(ref, { revision, bytes: packed.subarray(i * PART_BYTES, (i + 1) * PART_BYTES) } satisfies Part);
-      else tx.delete(ref);
-    }
+    parts.forEach((bytes, index) => tx.set(db.doc(`${PARTS}/${index}`), { revision, bytes } satisfies Part));
+    for (let index = parts.length; index < loaded.partCount; index++) tx.delete(db.doc(`${PARTS}/${index}`));
     alongside(tx);
-    return { desk: loaded.desk, revision, partCount };
+    return { desk: loaded.desk, revision, partCount: parts.length };
   });
 }

@@ -7,7 +7,7 @@ import { articleIdOf, digest, withoutTracking } from './identity';
 
 /** Older articles are not taken in, and an event that has been quiet for this long is closed. */
 export const NEWS_WINDOW_MS = 48 * HOUR_MS;
-export const MAX_ARRIVALS_PER_SOURCE = 2000;
+const MAX_ARRIVALS_PER_SOURCE = 2000;
 
 export interface Reading {
   source: NewsSource;

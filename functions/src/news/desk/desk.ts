@@ -10,7 +10,7 @@ import { inheritedClusters } from './succession';
 /** Articles are filed, and committed, this many at a time. */
 export const BATCH_SIZE = 150;
 /** Past this, the quietest events close early, which bounds memory and the size of a commit. */
-export const MAX_OPEN_ARTICLES = 40_000;
+const MAX_OPEN_ARTICLES = 40_000;
 
 export interface DeskState {
   articles: FiledArticle[];

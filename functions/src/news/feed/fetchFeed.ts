@@ -6,10 +6,10 @@ import { SECOND_MS } from '@/domain/time';
 import { type FeedEntry, parseFeed } from './parseFeed';
 
 /** For the whole exchange, so that a source cannot hold a connection by sending a byte now and then. */
-export const FETCH_TIMEOUT_MS = 10 * SECOND_MS;
+const FETCH_TIMEOUT_MS = 10 * SECOND_MS;
 /** Counted after decompression. */
-export const MAX_FEED_BYTES = 5 * 2 ** 20;
-export const MAX_REDIRECTS = 5;
+const MAX_FEED_BYTES = 5 * 2 ** 20;
+const MAX_REDIRECTS = 5;
 
 const NOT_MODIFIED = 304;
 const MAX_VALIDATOR_LENGTH = 200;

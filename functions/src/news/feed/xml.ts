@@ -1,7 +1,7 @@
 import { decodeXML } from 'entities';
 import { XMLParser } from 'fast-xml-parser';
 
-export const MAX_NESTING = 64;
+const MAX_NESTING = 64;
 
 export interface XmlElement {
   /** In lower case, under the usual prefix of its namespace. RSS and Atom elements have none. */

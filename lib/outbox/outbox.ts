@@ -32,6 +32,7 @@ export class Outbox {
   private restored: Promise<unknown> = Promise.resolve();
   private saved: Promise<unknown> = Promise.resolve();
   private readonly unsaved = new Set<string>();
+  private writesUnderWay = 0;
   private readonly sleepers = new Set<() => void>();
 
   constructor(private readonly host: OutboxHost) {}
@@ -83,6 +84,11 @@ export class Outbox {
     return false;
   }
 
+  /** Whether closing the app now would lose an entry. */
+  hasUnkept(): boolean {
+    return this.writesUnderWay > 0 || this.unsaved.size > 0;
+  }
+
   /** Sends a failed entry again, with the rest of its lane, in their order. */
   retry(id: string): void {
     const lane = this.find(id)?.lane;
@@ -119,7 +125,8 @@ export class Outbox {
   }
 
   private save(entry: OutboxEntry): Promise<boolean> {
-    const saving = this.host.local.writeOutbox(entry);
+    this.writesUnderWay += 1;
+    const saving = this.host.local.writeOutbox(entry).finally(() => (this.writesUnderWay -= 1));
     this.saved = saving.then((kept) => kept && this.unsaved.delete(entry.id));
     return saving;
   }

@@ -1,5 +1,6 @@
 import { deviceDatabase } from '@/db/deviceDatabase';
 import { startSession } from '@/lib/account/session';
+import { askBeforeClosing } from '@/lib/device/closing';
 import { opensOnFeed } from '@/lib/device/openingLink';
 import { quickStorage } from '@/lib/device/quickStorage';
 import { withFeedHeadStart } from '@/lib/launch/feedHeadStart';
@@ -18,6 +19,7 @@ export function startStore(services: AppServices): AppStore {
     async () => (await import('@/lib/features')).APP_FEATURES,
   );
   if (quickStorage) keepFirstScreen(store, quickStorage);
+  askBeforeClosing(() => store.runtime.outbox.hasUnkept());
   store.dispatch(watchDevice());
   store.dispatch(startSession());
   return store;

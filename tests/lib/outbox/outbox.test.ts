@@ -115,3 +115,19 @@ test('with a full disk it still sends, and warns only of what has to wait', asyn
   expect(await add('offline')).toBe(false);
   expect(seen.unsaved).toBe(1);
 });
+
+test('it knows when closing would lose an entry', async () => {
+  const { outbox, add, database } = await device();
+  outbox.setOnline(false);
+  const writing = add('kept');
+  expect(outbox.hasUnkept()).toBe(true);
+  await writing;
+  expect(outbox.hasUnkept()).toBe(false);
+
+  database.fault = 'database or disk is full';
+  await add('in memory');
+  expect(outbox.hasUnkept()).toBe(true);
+  outbox.setOnline(true);
+  await pass();
+  expect(outbox.hasUnkept()).toBe(false);
+});

@@ -12,7 +12,9 @@ import { routes } from '@/domain/routes';
 import { selectPreview } from '@/lib/chat/preview';
 import { selectChatTitle, selectConversation, selectIsMuted, selectUnread } from '@/lib/chat/selectors';
 import { selectThread } from '@/lib/chat/thread';
+import { shortAge } from '@/lib/format/time';
 import { useAppDispatch, useAppSelector } from '@/lib/store/hooks';
+import { useNow } from '@/lib/store/useNow';
 
 import { muteChatAction } from './chatActions';
 import { ChatAvatar, ChatName } from './ChatIdentity';
@@ -35,7 +37,9 @@ export const ChatRow = memo(function ChatRow({ chatId, selected, onChoose }: Cha
     (state) =>
       selectThread(state, chatId).at(-1)?.message.createdAt ?? selectConversation(state, chatId)?.lastMessageAt,
   );
-  const facts = [title, unread > 0 && `${unread} unread`, muted && 'muted', failed && 'not sent', preview];
+  const age = useNow((now) => (time ? shortAge(time, now) : null));
+  // In the order in which they are shown, so that voice control finds the row by its words.
+  const facts = [title, age, preview, unread > 0 && `${unread} unread`, muted && 'muted', failed && 'not sent'];
 
   return (
     <Tap

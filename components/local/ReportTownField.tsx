@@ -50,7 +50,7 @@ export function ReportTownField({ town, onChange }: ReportTownFieldProps): React
     <MenuRow
       icon="map-marker-outline"
       color="alert"
-      label={town ? `Change town: ${town.city}, ${whereabouts(town)}` : prompt}
+      label={town ? `${town.city}, ${whereabouts(town)}. Change town` : undefined}
       title={town?.city ?? prompt}
       detail={town ? whereabouts(town) : 'Only the town is shown, never your position.'}
       end={finding ? <Spinner label="Finding your town" /> : change}

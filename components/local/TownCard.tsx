@@ -16,7 +16,7 @@ export function TownCard({ town, items }: { town: Town; items: readonly LocalIte
   const range = `Within ${LOCAL_RADIUS_KM} km of`;
   return (
     <Tap
-      label={`${range} ${town.city}, ${whereabouts(town)}. Change town`}
+      accessibilityHint="Choose another town"
       className={classes(CARD_FRAME, 'flex-row items-center gap-3.5 p-3 pr-4 web:hover:bg-raised')}
       onPress={() => openTownPicker()}
     >

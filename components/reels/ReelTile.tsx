@@ -8,7 +8,7 @@ import { Txt } from '@/components/ui/Txt';
 import { isUnfinished, type ReelStatus } from '@/domain/reels/reel';
 import { routes } from '@/domain/routes';
 import { useLike } from '@/lib/chirps/likes';
-import { compactCount } from '@/lib/format/count';
+import { compactCount, counted } from '@/lib/format/count';
 import { useMediaUrl } from '@/lib/media/useMediaUrl';
 import { selectReel } from '@/lib/store/entities';
 import { useAppSelector } from '@/lib/store/hooks';
@@ -31,7 +31,9 @@ export const ReelTile = memo(function ReelTile({ reelId }: { reelId: string }): 
   return (
     <Tap
       href={isUnfinished(reel) ? routes.newReel(reelId) : routes.reel(reelId)}
-      label={[state?.note ?? 'Reel', reel.caption].filter(Boolean).join(': ')}
+      label={[state?.note ?? `Reel, ${reel.durationSec}s, ${counted(count, 'like')}`, reel.caption]
+        .filter(Boolean)
+        .join(': ')}
       className="aspect-[9/14] items-center justify-center gap-1.5 overflow-hidden rounded-xl border border-line bg-card p-2"
     >
       {state ? (

@@ -19,7 +19,6 @@ export function HashtagRow({
   return (
     <Tap
       href={routes.hashtag(tag)}
-      label={`#${tag}, ${chirps}`}
       className="min-h-[60px] flex-row items-center gap-3 px-4 py-2.5 web:hover:bg-white/[0.03]"
     >
       {start}

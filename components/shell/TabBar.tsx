@@ -29,13 +29,11 @@ function Tab({
       onPress={onPress}
       className="min-h-14 min-w-14 grow basis-auto items-center justify-center gap-0.5 min-[360px]:basis-0"
     >
-      <View>
-        <Icon name={active ? destination.activeIcon : destination.icon} color={color} size={24} />
-        <CountBadge count={count} className="absolute -top-1 left-3.5" />
-      </View>
+      <Icon name={active ? destination.activeIcon : destination.icon} color={color} size={24} />
       <Txt variant="badge" weight="strong" color={color} numberOfLines={1} maxFontSizeMultiplier={1.1}>
         {destination.title}
       </Txt>
+      <CountBadge count={count} className="absolute left-1/2 top-1 ml-0.5" />
     </Tap>
   );
 }

@@ -28,7 +28,7 @@ afterEach(() => stop());
 test('the list shows the last message and the unread count, and then its empty state', async () => {
   server.say(2);
   await show(<ChatsScreen />);
-  expect(await screen.findByLabelText('Weir crew, 2 unread, Ada: Message 2')).toBeTruthy();
+  expect(await screen.findByLabelText(/^Weir crew, [^,]+, Ada: Message 2, 2 unread$/)).toBeTruthy();
   await act(async () => server.change({ memberIds: [] }));
   expect(await screen.findByText('Start a conversation')).toBeTruthy();
 });

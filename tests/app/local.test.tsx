@@ -123,7 +123,7 @@ describe('a report’s town', () => {
     const [town, setTown] = useState(null);
     return <ReportTownField town={town} onChange={setTown} />;
   }
-  const chosen = (city) => screen.findByLabelText(`Change town: ${city}, England, United Kingdom`);
+  const chosen = (city) => screen.findByLabelText(`${city}, England, United Kingdom. Change town`);
 
   test('comes from the device', async () => {
     await renderScreen(<Field />, { calls });

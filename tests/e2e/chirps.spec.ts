@@ -142,7 +142,7 @@ test('a draft comes back after a restart with its parent, topics and town', asyn
   await textBox(page).fill('Checking the gauge');
   await page.getByRole('checkbox', { name: 'Weather' }).click();
   await page.getByRole('switch', { name: 'Community report' }).click();
-  await expect(page.getByRole('button', { name: /Change town: Bath/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Bath, .* Change town$/ })).toBeVisible();
 
   await page.goto(routes.compose());
   await button(page, 'Continue draft: Checking the gauge').click();

@@ -43,7 +43,7 @@ test('a flood, from the first report to the all-clear @events', async ({ member,
     await expect(author.getByText('All quiet around Carlisle')).toBeVisible();
     await goOffline(author);
     await author.getByRole('link', { name: 'Report something' }).click();
-    await expect(author.getByRole('button', { name: /^Change town: Carlisle/ })).toBeVisible();
+    await expect(author.getByRole('button', { name: /^Carlisle, .* Change town$/ })).toBeVisible();
     await author.getByRole('textbox', { name: 'Chirp text' }).fill(SIGHTING);
     await button(author, 'Post').click();
     await expect(row(author, SIGHTING)).toContainText('Will post when you’re back online');

@@ -1,7 +1,7 @@
 import '@/dev/emulatorEnv';
 
-import AxeBuilder from '@axe-core/playwright';
 import { test as base, type BrowserContextOptions, expect, type Page } from '@playwright/test';
+import axe, { type AxeResults } from 'axe-core';
 
 import { setClockOffset } from '@/dev/clock/serverClock';
 import { devContext } from '@/dev/devContext';
@@ -64,9 +64,12 @@ export const goOnline = (page: Page) => page.context().setOffline(false);
 
 /** Fails on anything that axe rates serious or critical. */
 export async function expectAccessible(page: Page) {
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  await page.evaluate(axe.source);
+  const violations = await page.evaluate<AxeResults['violations']>(
+    `axe.run({ resultTypes: ['violations'] }).then((found) => found.violations)`,
+  );
   const grave = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
-  expect(
-    grave.flatMap(({ id, nodes }) => nodes.map(({ html, failureSummary }) => `${id}: ${html} ${failureSummary}`)),
-  ).toEqual([]);
+  expect
+    .soft(grave.flatMap(({ id, nodes }) => nodes.map(({ html, failureSummary }) => `${id}: ${html} ${failureSummary}`)))
+    .toEqual([]);
 }

@@ -37,7 +37,7 @@ test('a report goes from Compose to Local, also when written offline @news', asy
   const page = await open(await member(), '/local', at(52.63217, 1.29541));
   async function report(text) {
     await page.getByRole('link', { name: 'Report something' }).click();
-    await expect(page.getByRole('button', { name: /^Change town: Norwich/ })).toBeVisible();
+    await expect(page.getByRole('button', { name: /^Norwich, .* Change town$/ })).toBeVisible();
     await page.getByRole('textbox', { name: 'Chirp text' }).fill(text);
     await page.getByRole('button', { name: 'Post', exact: true }).click();
     await expect(item(page, text)).toContainText('Norwich · In town');
@@ -67,7 +67,7 @@ test('Local and its picker are accessible, and its items are there offline @news
   await expect(page.getByTestId('local-item').first()).toBeVisible();
   await expectAccessible(page);
 
-  await page.getByRole('button', { name: /Change town$/ }).click();
+  await page.getByRole('button', { name: /^Within 50 km of/i }).click();
   await page.getByRole('searchbox').fill('Springfield');
   await expect(page.getByRole('button', { name: 'Springfield, Illinois, United States' })).toBeVisible();
   await expectAccessible(page);

@@ -132,6 +132,9 @@ test('what is muted can be opened on purpose, and a message is folded rather tha
   await press(page, `Mute @${loud.handle}`);
   await press(page, 'Mute');
   await expectBehindShow(`You muted @${loud.handle}`, 'Another hot take');
+  await expect
+    .poll(async () => (await server.db.collection('mutes').where('userId', '==', reader.id).get()).size)
+    .toBe(2);
   await page.goto(`/chirp/${chirpId}`);
   await expectBehindShow('From someone you muted', 'Another hot take');
   await page.goto(`/tag/${tag}`);

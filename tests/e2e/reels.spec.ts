@@ -127,7 +127,7 @@ test('a Reel is liked by double tap, commented on, saved and followed @media @a1
 
   await page.goto('/profile');
   await page.getByRole('tab', { name: 'Saved' }).click();
-  await expect(page.getByRole('link', { name: 'Reel: Slack water' })).toBeVisible();
+  await expect(page.getByRole('link', { name: 'Reel, 5s, 1 like: Slack water' })).toBeVisible();
   await expectAccessible(page);
   await page.goto('/reel/new');
   await pickFromLibrary(page, 'clips/robot.mp4');

@@ -16,7 +16,7 @@ test('a hashtag in use trends, and trends lead to their pages', { tag: '@news' }
   await runJob(server, 'updateTrends');
 
   const page = await open(ada, routes.search());
-  await page.getByRole('link', { name: `#${tag}, 4 Chirps` }).click();
+  await page.getByRole('link', { name: `#${tag} 4 Chirps` }).click();
   await expect(page.getByText('Sighting 3')).toBeVisible();
   await page.goBack();
   await page.getByRole('link', { name: /^Science \d+ Chirps/ }).click();
@@ -55,7 +55,7 @@ test(
     await expect(page).toHaveURL(/q=%23quok/);
     await page.reload();
     await expect(page.getByRole('searchbox')).toHaveValue('#quok');
-    await page.getByRole('link', { name: '#quokkawatch, 1 Chirp' }).click();
+    await page.getByRole('link', { name: '#quokkawatch 1 Chirp' }).click();
     await expect(page).toHaveURL(routes.hashtag('quokkawatch'));
   },
 );

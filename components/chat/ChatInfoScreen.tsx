@@ -15,7 +15,7 @@ import { selectViewerId } from '@/lib/account/sessionSlice';
 import { setChatMuted } from '@/lib/chat/mutes';
 import { selectChatSubtitle } from '@/lib/chat/preview';
 import { selectIsFrozen, selectIsMuted } from '@/lib/chat/selectors';
-import { useUser } from '@/lib/people/users';
+import { useUser } from '@/lib/people/useUser';
 import { useAppDispatch, useAppSelector } from '@/lib/store/hooks';
 
 import { askToLeave } from './chatActions';

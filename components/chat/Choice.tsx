@@ -8,7 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Tap } from '@/components/ui/Tap';
 import { Txt } from '@/components/ui/Txt';
 import { selectChatSubtitle } from '@/lib/chat/preview';
-import { useUser } from '@/lib/people/users';
+import { useUser } from '@/lib/people/useUser';
 import { useAppSelector } from '@/lib/store/hooks';
 
 import { ChatAvatar, ChatName } from './ChatIdentity';

@@ -4,7 +4,7 @@ import { UserName } from '@/components/people/UserName';
 import { Age } from '@/components/shell/Age';
 import { Txt } from '@/components/ui/Txt';
 import type { Chirp } from '@/domain/chirps/chirp';
-import { useUser } from '@/lib/people/users';
+import { useUser } from '@/lib/people/useUser';
 
 /** Name, handle and age, for a parent that lays them out in a row. When room runs out, the handle gives way first. */
 export function ChirpByline({ chirp: { authorId, createdAt } }: { chirp: Chirp }): ReactElement {

@@ -7,7 +7,7 @@ import { Txt } from '@/components/ui/Txt';
 import { nameOf } from '@/domain/people/user';
 import { selectViewerId } from '@/lib/account/sessionSlice';
 import { selectIsListedChirp } from '@/lib/chirps/selectors';
-import { useUser } from '@/lib/people/users';
+import { useUser } from '@/lib/people/useUser';
 import { selectChirp } from '@/lib/store/entities';
 import { useAppSelector } from '@/lib/store/hooks';
 

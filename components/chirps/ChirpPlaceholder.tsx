@@ -5,7 +5,7 @@ import { Icon } from '@/components/ui/Icon';
 import { passThrough } from '@/components/ui/passThrough';
 import { Txt } from '@/components/ui/Txt';
 import type { Chirp } from '@/domain/chirps/chirp';
-import { useUser } from '@/lib/people/users';
+import { useUser } from '@/lib/people/useUser';
 
 function wordsFor(chirp: Chirp | undefined, authorDeleted: boolean): string {
   if (authorDeleted) return 'Chirp by a deleted user';

@@ -13,7 +13,7 @@ import type { Chirp } from '@/domain/chirps/chirp';
 import { routes } from '@/domain/routes';
 import { selectMayShowChirp, selectOriginalChirp, selectQueuedChirp } from '@/lib/chirps/selectors';
 import { goTo } from '@/lib/device/navigation';
-import { useUser } from '@/lib/people/users';
+import { useUser } from '@/lib/people/useUser';
 import { selectChirp } from '@/lib/store/entities';
 import { useAppSelector } from '@/lib/store/hooks';
 

@@ -9,7 +9,7 @@ import type { Chirp } from '@/domain/chirps/chirp';
 import { routes } from '@/domain/routes';
 import { selectQueuedChirp } from '@/lib/chirps/selectors';
 import { fullTime } from '@/lib/format/time';
-import { useUser } from '@/lib/people/users';
+import { useUser } from '@/lib/people/useUser';
 import { useAppSelector } from '@/lib/store/hooks';
 
 import { ChirpActions } from './ChirpActions';

@@ -3,7 +3,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { PersonRow } from '@/components/people/PersonRow';
 import { Card } from '@/components/ui/Card';
 import { unfinishedMention } from '@/domain/text/spans';
-import { useUser } from '@/lib/people/users';
+import { useUser } from '@/lib/people/useUser';
 import { findPeople } from '@/lib/search/findPeople';
 import { useAppDispatch } from '@/lib/store/hooks';
 

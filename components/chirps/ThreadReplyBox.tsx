@@ -9,7 +9,7 @@ import { countGraphemes } from '@/domain/text/graphemes';
 import { EMPTY_DRAFT } from '@/lib/chirps/draft';
 import { postChirp } from '@/lib/chirps/posting';
 import { useDrafts } from '@/lib/chirps/useDrafts';
-import { useUser } from '@/lib/people/users';
+import { useUser } from '@/lib/people/useUser';
 import { useAppDispatch } from '@/lib/store/hooks';
 import { toastError } from '@/lib/store/toastsSlice';
 

@@ -12,7 +12,7 @@ import { distinct } from '@/domain/collections';
 import type { Notification } from '@/domain/notifications/notification';
 import { routes } from '@/domain/routes';
 import type { EntryGroup } from '@/lib/notifications/rows';
-import { useUser } from '@/lib/people/users';
+import { useUser } from '@/lib/people/useUser';
 import { colors } from '@/lib/theme/tokens';
 
 import { EntryDetail, EntrySentence } from './EntryWords';

@@ -11,7 +11,7 @@ import { whatHappened } from '@/domain/notifications/kinds';
 import { MAX_NOTIFIED_MARKS, type Notification } from '@/domain/notifications/notification';
 import { digestText } from '@/lib/events/wording';
 import { counted } from '@/lib/format/count';
-import { useUser } from '@/lib/people/users';
+import { useUser } from '@/lib/people/useUser';
 import { selectChirp, selectCluster } from '@/lib/store/entities';
 import { useAppSelector, useRuntime } from '@/lib/store/hooks';
 

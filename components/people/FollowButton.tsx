@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { selectViewerId } from '@/lib/account/sessionSlice';
 import { selectIsBlocked } from '@/lib/people/blocks';
 import { selectIsFollowing, setFollowing } from '@/lib/people/follows';
-import { useUser } from '@/lib/people/users';
+import { useUser } from '@/lib/people/useUser';
 import { useAppDispatch, useAppSelector } from '@/lib/store/hooks';
 
 interface FollowButtonProps {

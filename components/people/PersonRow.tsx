@@ -7,7 +7,7 @@ import { Txt } from '@/components/ui/Txt';
 import { routes } from '@/domain/routes';
 import { counted } from '@/lib/format/count';
 import { selectFollowerCount } from '@/lib/people/follows';
-import { useUser } from '@/lib/people/users';
+import { useUser } from '@/lib/people/useUser';
 import { useAppSelector } from '@/lib/store/hooks';
 
 import { FollowButton } from './FollowButton';

@@ -10,7 +10,7 @@ import { Txt } from '@/components/ui/Txt';
 import { routes } from '@/domain/routes';
 import { selectViewer } from '@/lib/account/sessionSlice';
 import { loadSuggestions } from '@/lib/people/lists';
-import { useUser } from '@/lib/people/users';
+import { useUser } from '@/lib/people/useUser';
 import { useAppSelector } from '@/lib/store/hooks';
 import { useLoad } from '@/lib/store/usePages';
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { askToConfirm } from '@/components/ui/sheets';
 import { selectIsUnblocking, setBlocked } from '@/lib/people/blocks';
-import { useUser } from '@/lib/people/users';
+import { useUser } from '@/lib/people/useUser';
 import { useAppDispatch, useAppSelector } from '@/lib/store/hooks';
 
 export function UnblockButton({ userId }: { userId: string }): ReactElement | null {

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Txt, type TxtProps } from '@/components/ui/Txt';
 import { type Badge, BADGE_LABELS, nameOf } from '@/domain/people/user';
-import { useUser } from '@/lib/people/users';
+import { useUser } from '@/lib/people/useUser';
 import { type ColorName, typeScale } from '@/lib/theme/tokens';
 
 /** Each has a shape of its own, so that colour is never the only difference. */

@@ -17,7 +17,7 @@ import { routes } from '@/domain/routes';
 import { selectViewerId } from '@/lib/account/sessionSlice';
 import { useLike } from '@/lib/chirps/likes';
 import { compactCount, counted } from '@/lib/format/count';
-import { useUser } from '@/lib/people/users';
+import { useUser } from '@/lib/people/useUser';
 import { deleteComment, type ShownComment } from '@/lib/reels/comments';
 import { selectUser } from '@/lib/store/entities';
 import { useAppDispatch } from '@/lib/store/hooks';

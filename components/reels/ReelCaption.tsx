@@ -13,7 +13,7 @@ import { Txt } from '@/components/ui/Txt';
 import { type Reel, reelTopics } from '@/domain/reels/reel';
 import { routes } from '@/domain/routes';
 import { topicLabel } from '@/domain/topics';
-import { useUser } from '@/lib/people/users';
+import { useUser } from '@/lib/people/useUser';
 import { TOPIC_LOOK } from '@/lib/theme/topicLook';
 
 /** A caption longer than this, or of several lines, starts folded so that it doesn't cover the video. */

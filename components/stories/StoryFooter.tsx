@@ -14,7 +14,7 @@ import { routes } from '@/domain/routes';
 import type { ServedStory } from '@/domain/stories/story';
 import { selectViewerId } from '@/lib/account/sessionSlice';
 import { counted } from '@/lib/format/count';
-import { useUser } from '@/lib/people/users';
+import { useUser } from '@/lib/people/useUser';
 import { useAppDispatch, useAppSelector } from '@/lib/store/hooks';
 import { useAttempt } from '@/lib/store/useAttempt';
 import { useNow } from '@/lib/store/useNow';

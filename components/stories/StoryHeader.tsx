@@ -8,7 +8,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Tap } from '@/components/ui/Tap';
 import { routes } from '@/domain/routes';
 import type { ServedStory } from '@/domain/stories/story';
-import { useUser } from '@/lib/people/users';
+import { useUser } from '@/lib/people/useUser';
 
 import type { ViewerControls } from './useViewerControls';
 

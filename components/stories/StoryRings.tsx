@@ -6,7 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Tap } from '@/components/ui/Tap';
 import { routes } from '@/domain/routes';
 import { selectViewerId } from '@/lib/account/sessionSlice';
-import { useUser } from '@/lib/people/users';
+import { useUser } from '@/lib/people/useUser';
 import { useAppSelector } from '@/lib/store/hooks';
 import { useRingOrder, useRingState } from '@/lib/stories/rings';
 

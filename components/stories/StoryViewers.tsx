@@ -9,7 +9,7 @@ import { routes } from '@/domain/routes';
 import type { StoryView } from '@/domain/stories/story';
 import { goTo } from '@/lib/device/navigation';
 import { selectBlocksLens } from '@/lib/people/lens';
-import { useUser } from '@/lib/people/users';
+import { useUser } from '@/lib/people/useUser';
 import { useAppSelector } from '@/lib/store/hooks';
 import { usePages } from '@/lib/store/usePages';
 import { viewsLoader } from '@/lib/stories/stories';

@@ -1,21 +1,10 @@
-import { distinct } from '@/domain/collections';
 import type { Notification } from '@/domain/notifications/notification';
-import type { NotifiedItems } from '@/domain/notifications/calls';
+import { itemsNamedBy } from '@/domain/notifications/namedItems';
 import { receiveUnmarked } from '@/lib/chirps/loading';
 import type { AppThunk } from '@/lib/store/store';
 import type { LiveSource } from '@/lib/store/useLivePages';
 
 import { newestFirst } from './newestFirst';
-
-export function itemsNamedBy(entries: readonly Notification[]): NotifiedItems {
-  const targets = (type: Notification['targetType']): string[] =>
-    distinct(entries.filter(({ targetType }) => targetType === type).map(({ targetId }) => targetId));
-  return {
-    users: distinct(entries.map(({ actorId }) => actorId)),
-    chirps: targets('chirp'),
-    clusters: targets('cluster'),
-  };
-}
 
 /** Asks even for items that the store holds, since a Chirp may have been corrected, deleted or hidden since. */
 export const entriesOf = (uid: string): LiveSource<Notification, Notification> => ({

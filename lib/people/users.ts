@@ -2,7 +2,6 @@ import { distinct } from '@/domain/collections';
 import type { User } from '@/domain/people/user';
 import { bundleReceived } from '@/lib/store/actions';
 import { selectUser } from '@/lib/store/entities';
-import { useAppSelector } from '@/lib/store/hooks';
 import type { AppThunk } from '@/lib/store/store';
 
 /** Fetches those of the profiles that the store does not hold yet. */
@@ -14,7 +13,3 @@ export const ensureUsers =
     const users = await Promise.all(missing.map((id) => documents.get<User>(`users/${id}`)));
     dispatch(bundleReceived({ users: distinct(users) }));
   };
-
-export function useUser(id: string): User | undefined {
-  return useAppSelector((state) => selectUser(state, id));
-}

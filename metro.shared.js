@@ -1,3 +1,4 @@
+const { availableParallelism } = require('node:os');
 const path = require('node:path');
 const { getSentryExpoConfig } = require('@sentry/react-native/metro');
 const { withNativeWind } = require('nativewind/metro');
@@ -7,6 +8,8 @@ module.exports = function metroConfigFor(projectRoot) {
   const config = getSentryExpoConfig(projectRoot, { includeWebReplay: false });
   // On web, expo-sqlite is a WebAssembly file.
   config.resolver.assetExts.push('wasm');
+  // By default Metro leaves a core free, which on two cores means one file at a time.
+  config.maxWorkers = Math.min(6, availableParallelism());
   config.watchFolders = [__dirname];
   config.resolver.blockList = [config.resolver.blockList, /[\\/]\.dev[\\/]/].flat();
   // Settings are inlined as a file is compiled, so a cache made with other settings must not be used.

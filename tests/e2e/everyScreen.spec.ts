@@ -55,7 +55,6 @@ async function screensOf(server: ServerContext, viewer: Member, other: Member): 
     chat: [routes.chat(chatId), LONG_WORD],
     chatInfo: [routes.chatInfo(chatId), 'Chat info'],
     newStory: [routes.newStory, 'New Story'],
-    stories: [routes.stories(other.id), 'Stories'],
     newReel: [routes.newReel(), 'New Reel'],
     reel: [routes.reel(reelId), 'Reels'],
     settings: [routes.settings, 'Settings'],
@@ -68,6 +67,8 @@ async function screensOf(server: ServerContext, viewer: Member, other: Member): 
     terms: [routes.terms, 'Terms of use'],
     privacy: [routes.privacy, 'Privacy notice'],
     guidelines: [routes.guidelines, 'Community guidelines'],
+    // Last, because it records a view. Leaving mid-write has the next page repeat it, and the browser logs that 403.
+    stories: [routes.stories(other.id), 'Stories'],
   };
 }
 

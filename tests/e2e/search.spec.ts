@@ -102,7 +102,7 @@ test(
 
 test('trends and every search tab are accessible', { tag: '@a11y' }, async ({ member, open }) => {
   const page = await open(await member(), routes.search());
-  await expect(page.getByRole('link', { name: /^#/ }).first()).toBeVisible();
+  await expect(page.getByRole('link', { name: /^1 #/ })).toBeVisible();
   await expectAccessible(page);
   await page.getByRole('searchbox').fill('river');
   for (const name of ['Chirps', 'People', 'News', 'Hashtags']) {

@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
+import { startTransition } from 'react';
 
 import { keepAppForOffline } from '@/lib/device/offlineCopy';
 import type { AppServices } from '@/lib/services/services';
@@ -17,7 +18,8 @@ export function startApp(services: AppServices, routeFiles: RouteFiles): void {
   void preventAutoHideAsync();
   const store = startStore(services);
   keepAppForOffline();
-  registerRootComponent(() => <AppRoot store={store} routeFiles={routeFiles} />);
+  // As a transition, the first render yields between steps, so the session's requests move on meanwhile.
+  startTransition(() => registerRootComponent(() => <AppRoot store={store} routeFiles={routeFiles} />));
 }
 
 export function showSetupProblem(problem: string): void {

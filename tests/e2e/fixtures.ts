@@ -5,7 +5,7 @@ import axe, { type AxeResults } from 'axe-core';
 
 import { setClockOffset } from '@/dev/clock/serverClock';
 import { devContext } from '@/dev/devContext';
-import { endListenersWith, newDevice } from '@/dev/harness/browser';
+import { newDevice } from '@/dev/harness/browser';
 import { addMember, type Member, type MemberDetails } from '@/dev/harness/members';
 import type { ServerContext } from '@/functions/src/core/feature';
 
@@ -26,11 +26,6 @@ export const test = base.extend<Fixtures>({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
   server: ({}, use) => use(devContext()),
   member: ({ server }, use) => use((details) => addMember(server, details)),
-
-  context: ({ context }, use) => {
-    endListenersWith(context);
-    return use(context);
-  },
 
   devices: async ({ browser: _browser }, use) => {
     const pages: Page[] = [];

@@ -96,7 +96,7 @@ test(
   },
 );
 
-test('profiles, their lists and their sheets are accessible', { tag: '@a11y' }, async ({ member, open }) => {
+test('profiles, their lists and their sheets are accessible', { tag: '@a11y' }, async ({ member, open, server }) => {
   const [viewer, other] = await Promise.all([member(), member({ badge: 'official', bio: 'Ask @maya about #tides' })]);
   const page = await open(viewer, routes.ownProfile);
   const check = async (text: string) => {
@@ -113,6 +113,8 @@ test('profiles, their lists and their sheets are accessible', { tag: '@a11y' }, 
   await press(page, `Block @${other.handle}`);
   await press(page, 'Block');
   await check('You blocked');
+  // The block shows before it is stored, and a test's navigation overrides the browser's question about leaving.
+  await expect.poll(async () => (await server.db.doc(`circles/${viewer.id}`).get()).get('blocked')).toEqual([other.id]);
   await page.goto(routes.blocked);
   await check('Unblock');
 });

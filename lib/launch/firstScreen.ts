@@ -9,11 +9,11 @@ import { selectListedRows, selectRowBundle } from '@/lib/feed/rows';
 import { rowsLoaded, selectSavedList } from '@/lib/feed/savedRowsSlice';
 import { dismissalsAdded, selectDismissals } from '@/lib/news/dismissals';
 import { selectLens } from '@/lib/people/lens';
+import { delayedSave } from '@/lib/store/delayedSave';
 import { restoreBundle } from '@/lib/store/entities';
 import type { AppStore, RootState } from '@/lib/store/store';
 
 const ROWS_ON_FIRST_SCREEN = 6;
-const SAVE_AFTER_MS = 200;
 
 interface FirstScreen {
   account: AccountView;
@@ -46,13 +46,9 @@ export function keepFirstScreen({ dispatch, getState, subscribe, runtime }: AppS
     if (kept.dismissals) dispatch(dismissalsAdded(kept.dismissals));
   }
 
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  function save(): void {
-    timer = undefined;
-    storage.write(selectFirstScreen(getState()));
-  }
+  const saving = delayedSave(() => storage.write(selectFirstScreen(getState())));
   subscribe(() => {
-    if (selectAccount(getState())) timer ??= setTimeout(save, SAVE_AFTER_MS);
+    if (selectAccount(getState())) saving.request();
     else storage.write(null);
   });
 }

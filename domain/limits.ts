@@ -27,6 +27,7 @@ export const RATE_LIMITS = {
   story: { max: 20, windowMs: DAY_MS },
   reel: { max: 10, windowMs: DAY_MS },
   newsPush: { max: 3, windowMs: DAY_MS },
+  like: { max: 600, windowMs: HOUR_MS },
   repost: { max: 200, windowMs: HOUR_MS },
   message: { max: 300, windowMs: 5 * MINUTE_MS },
   follow: { max: 400, windowMs: HOUR_MS },

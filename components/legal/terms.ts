@@ -10,7 +10,7 @@ export const TERMS: LegalText = {
   'What you post': [
     'It stays yours. You allow us to store it and show it to the people it is meant for, until you delete it. Post only what you have the right to share.',
     'A Chirp can’t be edited. You can delete it, or add a correction that shows under it.',
-    `You can post up to ${RATE_LIMITS.chirp.max} Chirps an hour, ${RATE_LIMITS.story.max} Stories a day and ${RATE_LIMITS.reel.max} Reels a day. An account that sends, follows or reports far faster than a person could is paused for a while.`,
+    `You can post up to ${RATE_LIMITS.chirp.max} Chirps an hour, ${RATE_LIMITS.story.max} Stories a day and ${RATE_LIMITS.reel.max} Reels a day. An account that sends, likes, follows or reports far faster than a person could is paused for a while.`,
   ],
   'News and community reports': [
     'Headlines, summaries and their pictures come from publishers’ public feeds and belong to those publishers. They are grouped, placed and marked as breaking automatically, which can go wrong.',

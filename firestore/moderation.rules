@@ -1,5 +1,5 @@
 // No client reads a report, not even staff's: the console goes through functions, which check the role on every call.
-// Cases, the audit log, hidden profiles and the staff list are closed to every client.
+// Cases, the audit log, hidden profiles, suspended sign-ins and the staff list are closed to every client.
 
 match /reports/{id} {
   function isSoundReport() {

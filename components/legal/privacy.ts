@@ -29,5 +29,6 @@ export const PRIVACY: LegalText = {
     `A deleted Chirp’s text is kept for 24 hours, out of everyone’s sight, so that it can still be reported. A report keeps a copy of what was reported, for staff only, for ${REPORTS_KEPT_DAYS} days after the last report or decision, even if the account is deleted. Notifications are kept for ${NOTIFICATIONS_KEPT_MS / DAY_MS} days.`,
     'Your device keeps recent feed items, messages and drafts so that the app works offline. Signing out wipes them.',
     'Deleting your account erases your profile, private data and media within 24 hours, and leaves a “deleted user” placeholder where your Chirps were. Text messages that you sent stay with their recipients under that name.',
+    'While you are suspended we keep a one-way hash of the id that your sign-in provider gives you, even if you delete the account, so that a new account with the same sign-in starts suspended too. Nothing else is stored with it, and it is erased when the suspension is lifted.',
   ],
 };

@@ -40,7 +40,7 @@ export function mayDecide(decision: Decision, status: CaseStatus): boolean {
 export interface AuditEntry {
   id: string;
   action: Decision | 'suspend' | 'lift' | 'badge' | 'grant' | 'revoke';
-  /** Null for the operator's command. */
+  /** Null for the operator's command, and for a suspension that carried over. */
   staffId: string | null;
   /** Whose account or content it was. */
   userId: string;

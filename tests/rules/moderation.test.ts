@@ -57,6 +57,7 @@ it.each([
   'hiddenProfiles/owner',
   'staff/owner',
   'deletions/owner',
+  'suspendedSignIns/hash',
 ])('lets no client read, change or delete %s', async (path) => {
   await assertFails(rules.as('owner').doc(path).set({ role: 'moderator' }));
   await rules.given({ [path]: { reporterId: 'owner', authorId: 'owner' } });

@@ -1,6 +1,7 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { HOUR_MS, MINUTE_MS } from '@/domain/time';
+import { isUnknownUser } from '@/functions/src/account/signIns';
 import { readQuery } from '@/functions/src/core/documents';
 import type { Job, ServerContext, Trigger } from '@/functions/src/core/feature';
 
@@ -18,7 +19,7 @@ export async function deleteSignIn({ auth }: ServerContext, uid: string): Promis
   try {
     await auth.deleteUser(uid);
   } catch (error) {
-    if ((error as { code?: string }).code !== 'auth/user-not-found') throw error;
+    if (!isUnknownUser(error)) throw error;
   }
 }
 

@@ -7,11 +7,13 @@ import type { User } from '@/domain/people/user';
 import { Refusal } from '@/domain/refusal';
 import { noInputSchema } from '@/domain/schemas';
 import { ownerOfHandle } from '@/functions/src/account/handles';
+import { signInHashesOf } from '@/functions/src/account/signIns';
 import { readDoc } from '@/functions/src/core/documents';
 import type { Callable, ServerContext } from '@/functions/src/core/feature';
 import { touched } from '@/functions/src/core/tally';
 
 import { logAction, readAuditPage } from './audit';
+import { liftSignIns, suspendSignIns } from './suspendedSignIns';
 
 type Account = Omit<AccountRecord, 'history'>;
 
@@ -71,6 +73,10 @@ export const setSuspended: Callable<'setSuspended'> = {
       if (suspended && account.isStaff) {
         throw new Refusal('failed-precondition', 'Staff can’t be suspended until an operator revokes their role.');
       }
+      // This cannot wait for `deleteAccount`, since a client can delete its Firebase user without calling that.
+      const signIns = await signInHashesOf(ctx, userId);
+      if (suspended) suspendSignIns(ctx.db, tx, signIns);
+      else liftSignIns(ctx.db, tx, signIns);
       tx.update(ctx.db.doc(`accounts/${userId}`), { state });
       logAction(ctx, tx, { action: suspended ? 'suspend' : 'lift', staffId, userId, note });
       return null;

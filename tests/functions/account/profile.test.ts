@@ -1,3 +1,4 @@
+import { createLogin } from '@/dev/signIn/logins';
 import { freshWorld } from '@/tests/support/world';
 
 const world = freshWorld();
@@ -9,6 +10,8 @@ const profile = (fields = {}) => ({
   photoKey: null,
   ...fields,
 });
+
+beforeEach(() => Promise.all(['u1', 'u2', 'u3'].map((uid) => createLogin(world.ctx, uid))));
 
 test('onboarding stores the clean form of what was typed', async () => {
   expect(await world.call('u1', 'getAccount', {})).toBeNull();

@@ -172,7 +172,9 @@ service cloud.firestore {
         allow read: if isInChat(chatOf(chatId)) && resource.data.createdAt >= chatOf(chatId).joinedAt[request.auth.uid];
         allow create: if maySendTo(chatOf(chatId)) && isPlainId(messageId) && isSelf(incoming().senderId)
           && incoming().conversationId == chatId && incoming().status == 'sent' && incoming().createdAt == request.time
-          && hasValidMessageBody(incoming());
+          && hasValidMessageBody(incoming())
+          // Its sender discarded it while this write was stalled.
+          && !exists(docPath('withheldMessages', chatId + '_' + messageId));
       }
 
       match /receipts/{uid} {
@@ -284,6 +286,13 @@ service cloud.firestore {
         && isNewMark(id, incoming().userId, incoming().clusterId)
         && exists(docPath('clusters', incoming().clusterId));
       allow delete: if isMember() && ownsMark(id);
+    }
+
+    // Moving it voids its owner's writes that are still on their way. See lib/firebase/writeFence.ts.
+    match /users/{uid}/private/fence {
+      allow get: if isSelf(uid);
+      // Not mayWrite: a person whose writes are paused can still block, mute and unlike.
+      allow create, update: if isSelf(uid) && isMember() && hasExactly(['movedAt']) && incoming().movedAt == request.time;
     }
 
     // Local is served by a function, which drops blocked authors, so its index is closed to every client.
@@ -401,7 +410,9 @@ service cloud.firestore {
         && hasExactly(['reelId', 'authorId', 'text', 'createdAt'])
         && isSelf(incoming().authorId) && incoming().createdAt == request.time
         && fitsBytes(incoming().text, 300) && incoming().text.size() > 0
-        && isWatchable(incoming().reelId);
+        && isWatchable(incoming().reelId)
+        // Its author discarded it while this write was stalled.
+        && !exists(docPath('withheldReels', 'reelComments_' + id));
     }
 
     match /saves/{id} {

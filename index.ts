@@ -16,9 +16,10 @@ function productionServices(settings: Settings): AppServices {
     apiKey: settings.EXPO_PUBLIC_FIREBASE_API_KEY,
     projectId: settings.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
   });
+  const auth = createAuth(app);
   return {
-    firebase: connectFirebase(createAuth(app), settings.EXPO_PUBLIC_FUNCTIONS_URL, async () =>
-      (await import('@/lib/firebase/firestoreDocuments')).createFirestoreDocuments(app),
+    firebase: connectFirebase(auth, settings.EXPO_PUBLIC_FUNCTIONS_URL, async () =>
+      (await import('@/lib/firebase/firestoreDocuments')).createFirestoreDocuments(auth),
     ),
     signInProvider: {
       issuer: settings.EXPO_PUBLIC_OIDC_ISSUER,

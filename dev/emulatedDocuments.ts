@@ -1,4 +1,4 @@
-import type { FirebaseApp } from 'firebase/app';
+import type { Auth } from 'firebase/auth';
 import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
 
 import type { Documents } from '@/lib/firebase/documents';
@@ -6,7 +6,7 @@ import { createFirestoreDocuments } from '@/lib/firebase/firestoreDocuments';
 
 import { HOST, PORTS } from './addresses';
 
-export function emulatedDocuments(app: FirebaseApp): Documents {
-  connectFirestoreEmulator(getFirestore(app), HOST, PORTS.firestore);
-  return createFirestoreDocuments(app);
+export function emulatedDocuments(auth: Auth): Documents {
+  connectFirestoreEmulator(getFirestore(auth.app), HOST, PORTS.firestore);
+  return createFirestoreDocuments(auth);
 }

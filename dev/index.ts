@@ -16,7 +16,7 @@ const app = initializeApp(FIREBASE_OPTIONS);
 const auth = createAuth(app);
 connectAuthEmulator(auth, AUTH_URL, { disableWarnings: true });
 const firebase = connectFirebase(auth, FUNCTIONS_URL, async () =>
-  (await import('./emulatedDocuments')).emulatedDocuments(app),
+  (await import('./emulatedDocuments')).emulatedDocuments(auth),
 );
 
 startApp(

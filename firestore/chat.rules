@@ -51,7 +51,9 @@ match /conversations/{chatId} {
     allow read: if isInChat(chatOf(chatId)) && resource.data.createdAt >= chatOf(chatId).joinedAt[request.auth.uid];
     allow create: if maySendTo(chatOf(chatId)) && isPlainId(messageId) && isSelf(incoming().senderId)
       && incoming().conversationId == chatId && incoming().status == 'sent' && incoming().createdAt == request.time
-      && hasValidMessageBody(incoming());
+      && hasValidMessageBody(incoming())
+      // Its sender discarded it while this write was stalled.
+      && !exists(docPath('withheldMessages', chatId + '_' + messageId));
   }
 
   match /receipts/{uid} {

@@ -11,7 +11,9 @@ match /reelComments/{id} {
     && hasExactly(['reelId', 'authorId', 'text', 'createdAt'])
     && isSelf(incoming().authorId) && incoming().createdAt == request.time
     && fitsBytes(incoming().text, 300) && incoming().text.size() > 0
-    && isWatchable(incoming().reelId);
+    && isWatchable(incoming().reelId)
+    // Its author discarded it while this write was stalled.
+    && !exists(docPath('withheldReels', 'reelComments_' + id));
 }
 
 match /saves/{id} {

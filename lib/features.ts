@@ -10,11 +10,13 @@ import { people } from './people/feature';
 import { reels } from './reels/feature';
 import { stories } from './stories/feature';
 import { markCourier } from './marks/marks';
+import { keepTakingBack, takeBackCourier } from './outbox/takeBack';
 import type { AppFeature } from './store/appFeature';
 
 /** Loaded after launch, or sooner if there is something to send. */
 export const APP_FEATURES: readonly AppFeature[] = [
   { watch: watchAccount, couriers: { mark: markCourier } },
+  { watch: keepTakingBack, couriers: { takeBack: takeBackCourier } },
   chat,
   chirps,
   events,

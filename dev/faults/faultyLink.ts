@@ -22,8 +22,10 @@ export interface FaultyLink {
   nextWrite(): Promise<unknown>;
   /** Breaks every connection, the listeners' too. */
   cut(): void;
-  /** Lets the stalled writes arrive, newest first. */
-  landStalled(): Promise<void>;
+  /** Resolves when the whole of the next stalled write is on its way, so that nothing the device does can stop it. */
+  nextStall(): Promise<unknown>;
+  /** Lets the stalled writes arrive, newest first. Resolves to how many reached Firestore, which may have refused them. */
+  landStalled(): Promise<number>;
   close(): void;
 }
 
@@ -33,7 +35,7 @@ const ignore = (): void => undefined;
 export async function startFaultyLink(abandonAfterMs: number): Promise<FaultyLink> {
   const emulator = connect(`http://127.0.0.1:${PORTS.firestore}`).on('error', ignore);
   const sockets = new Set<Socket>();
-  const stalled: (() => Promise<unknown>)[] = [];
+  const stalled: (() => Promise<boolean>)[] = [];
 
   function relay(stream: ServerHttp2Stream, headers: IncomingHttpHeaders): void {
     const onward = emulator.request(headers).on('error', () => stream.close());
@@ -51,14 +53,16 @@ export async function startFaultyLink(abandonAfterMs: number): Promise<FaultyLin
   async function inflict(fault: Fault, stream: ServerHttp2Stream, headers: IncomingHttpHeaders): Promise<void> {
     // Null if the device went away before it had sent it all.
     const sending = buffer(stream.iterator({ destroyOnReturn: false })).catch(() => null);
-    async function land(): Promise<void> {
+    async function land(): Promise<boolean> {
       const body = await sending;
       if (body) await once(emulator.request(headers).end(body).resume(), 'close');
+      return body !== null;
     }
     link.suffered.push(fault);
     if (fault === 'stalled') stalled.unshift(land);
     else if (fault !== 'cut') await land();
     if (fault === 'cut' || fault === 'lostAck') link.cut();
+    if (fault === 'stalled' && (await sending)) server.emit('stall');
   }
 
   const server = createServer()
@@ -81,9 +85,12 @@ export async function startFaultyLink(abandonAfterMs: number): Promise<FaultyLin
     plan: [],
     suffered: [],
     nextWrite: () => once(server, 'write'),
+    nextStall: () => once(server, 'stall'),
     cut: () => sockets.forEach((socket) => socket.destroy()),
     async landStalled() {
-      for (const land of stalled.splice(0)) await land();
+      let arrived = 0;
+      for (const land of stalled.splice(0)) arrived += Number(await land());
+      return arrived;
     },
     close() {
       link.cut();

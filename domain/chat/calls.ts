@@ -23,7 +23,8 @@ export const createGroupSchema = z.object({
 export const renameGroupSchema = chatSchema.extend({ name: groupNameSchema });
 export const addToGroupSchema = chatSchema.extend({ userIds: userIdsSchema });
 export const removeFromGroupSchema = chatSchema.extend({ userId: idSchema });
-export const messageRefSchema = chatSchema.extend({ messageId: idSchema });
+// With an underscore, its key could be that of a message in another chat.
+export const messageRefSchema = chatSchema.extend({ messageId: plainIdSchema });
 
 export interface MessageUrls {
   url: string;

@@ -51,14 +51,15 @@ function waitFor(state: RootState, chat: Chat, uid: string): number | null {
 const writeReceipt =
   (id: string, uid: string): AppThunk<Promise<void>> =>
   async (dispatch, getState, { documents }) => {
-    const path = `${receiptsPath(id)}/${uid}`;
-    // Another of the person's devices may have read other messages, which this write must not undo.
-    dispatch(takeOwnReceipt(id, uid, await documents.get<StoredReceipt>(path)));
-    const chat = selectChat(getState(), id);
-    if (!chat || waitFor(getState(), chat, uid) === null) return;
-    const receipt = receiptToWrite(chat, uid);
-    await documents.merge(path, { deliveredTo: storedTime(receipt.deliveredTo), read: encodeRanges(receipt.read) });
-    dispatch(takeReceipts(id, { [uid]: receipt }));
+    let written: Receipt | undefined;
+    // Neither what another of the person's devices has read nor, should this land late, a later receipt may be undone.
+    await documents.revise<StoredReceipt>(`${receiptsPath(id)}/${uid}`, (stored) => {
+      dispatch(takeOwnReceipt(id, uid, stored));
+      const chat = selectChat(getState(), id);
+      written = chat && waitFor(getState(), chat, uid) !== null ? receiptToWrite(chat, uid) : undefined;
+      return written ? { deliveredTo: storedTime(written.deliveredTo), read: encodeRanges(written.read) } : null;
+    });
+    if (written) dispatch(takeReceipts(id, { [uid]: written }));
   };
 
 /** Tells the server what has been delivered and read, in as few writes as keep the ticks prompt. */

@@ -5,6 +5,7 @@ import { selectAccount, selectViewerId } from '@/lib/account/sessionSlice';
 import { newId } from '@/lib/device/ids';
 import { SERVER_TIME } from '@/lib/firebase/documents';
 import type { OutboxEntry } from '@/lib/outbox/entry';
+import { takeBack } from '@/lib/outbox/takeBack';
 import type { Courier } from '@/lib/store/appFeature';
 import type { AppThunk, RootState } from '@/lib/store/store';
 import { toast, toastError } from '@/lib/store/toastsSlice';
@@ -42,10 +43,8 @@ export const resendMessage =
     dispatch(sendMessage(payload.conversationId, payload.body, id));
   };
 
-export const discardMessage =
-  (id: string): AppThunk =>
-  (_dispatch, _getState, { outbox }) =>
-    outbox.discard(id);
+export const discardMessage = ({ id, payload: { conversationId } }: OutboxEntry<'message'>): AppThunk =>
+  takeBack(id, { message: { conversationId, messageId: id } });
 
 /** In the open chat, the bubble says so itself. */
 export const warnOfUnsent =
@@ -79,10 +78,10 @@ export const messageCourier: Courier<'message'> = {
 
   gaveUp:
     ({ id, state, payload: { conversationId } }) =>
-    (dispatch, getState) => {
+    (dispatch, getState, { outbox }) => {
       const { byId, restored } = selectChatsState(getState());
       if (state !== 'refused' || !restored || byId[conversationId]) return dispatch(warnOfUnsent(conversationId));
-      dispatch(discardMessage(id));
+      outbox.discard(id);
       dispatch(toastError('A message wasn’t sent, because you’re no longer in that chat.'));
     },
 };

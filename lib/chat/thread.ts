@@ -62,7 +62,7 @@ const selectUnsent = createSelector(
         failure: entry.state === 'sending' ? null : (entry.refusal?.message ?? 'Failed to send.'),
         progress: null,
         retry: resendMessage(entry),
-        discard: discardMessage(entry.id),
+        discard: discardMessage(entry),
       },
     }));
     const uploading = uploads

@@ -3,7 +3,6 @@ import { newId } from '@/lib/device/ids';
 import type { AppThunk } from '@/lib/store/store';
 
 import type { ChirpDraft } from './draft';
-import { selectQueuedChirp } from './selectors';
 
 /** One lane for all of a person's Chirps, so that they appear in the order in which they were written. */
 const CHIRP_LANE = 'chirps';
@@ -11,11 +10,11 @@ const CHIRP_LANE = 'chirps';
 /** Queues a Chirp, which shows at once. Returns its id: a new one also when it takes a refused entry's place. */
 export const postChirp =
   (draft: ChirpDraft, refusedId?: string): AppThunk<string> =>
-  (_dispatch, _getState, { outbox }) => {
+  (dispatch, _getState, { outbox }) => {
     const id = newId();
     const payload = { ...draft, text: tidyText(draft.text), town: draft.isReport ? draft.town : null };
     void outbox.add({ id, lane: CHIRP_LANE, kind: 'chirp', payload });
-    if (refusedId) outbox.discard(refusedId);
+    if (refusedId) dispatch(discardChirp(refusedId));
     return id;
   };
 
@@ -34,8 +33,8 @@ export const deleteChirp =
 
 export const discardChirp =
   (id: string): AppThunk =>
-  (dispatch, getState, { outbox }) => {
-    // Unless it was refused, it may have arrived although no answer did.
-    if (selectQueuedChirp(getState(), id)?.state !== 'refused') dispatch(deleteChirp(id));
+  (dispatch, _getState, { outbox }) => {
+    // It may have arrived although no answer did. Even if it was refused, an earlier try may still be on its way.
+    dispatch(deleteChirp(id));
     outbox.discard(id);
   };

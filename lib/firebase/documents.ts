@@ -33,6 +33,7 @@ export type Fields = Record<string, unknown>;
  *
  * Only the server's answers count: nothing is read from the SDK's cache or left in its queue, so offline every call
  * rejects soon, and what must survive goes through the outbox. A request that the rules deny rejects with a `Refusal`.
+ * A write that got no answer may still land, but never over a later one.
  */
 export interface Documents {
   get<Doc>(path: string): Promise<Doc | null>;
@@ -44,6 +45,8 @@ export interface Documents {
   createOnce(path: string, fields: Fields): Promise<void>;
   /** Creates the document, or merges the fields into it. */
   merge(path: string, fields: Fields): Promise<void>;
+  /** Merges the fields that `change` makes of the document, if any, as long as nothing else has written it meanwhile. */
+  revise<Doc>(path: string, change: (doc: Doc | null) => Fields | null): Promise<void>;
   /** Updates existing documents, by path, in one commit. */
   update(fieldsByPath: Record<string, Fields>): Promise<void>;
   remove(path: string): Promise<void>;

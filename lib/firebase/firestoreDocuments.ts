@@ -1,4 +1,4 @@
-import type { FirebaseApp } from 'firebase/app';
+import type { Auth } from 'firebase/auth';
 import {
   collection,
   doc,
@@ -28,9 +28,13 @@ import { fromStored, timestampParts } from '@/domain/stored';
 import type { Documents, Fields, QuerySpec, StoredTime } from './documents';
 import { keepListening } from './keepListening';
 import { REQUEST_TIMEOUT_MS, withTimeout } from './timeout';
+import { createFence, fencePath, needsFence } from './writeFence';
 
 // Without this, a listener is not told when a result from the cache is confirmed by the server.
 const WITH_METADATA = { includeMetadataChanges: true };
+
+/** How often a commit is made again because what it had read changed under it. */
+const MAX_CONFLICTS = 3;
 
 function encode(value: unknown): unknown {
   if (typeof value !== 'object' || value === null) return value;
@@ -65,8 +69,12 @@ function translate(error: unknown): unknown {
   return error;
 }
 
-export function createFirestoreDocuments(app: FirebaseApp, timeoutMs = REQUEST_TIMEOUT_MS): Documents {
-  const db = getFirestore(app);
+function isConflict(error: unknown): boolean {
+  return ['failed-precondition', 'already-exists', 'aborted'].includes((error as { code?: string }).code ?? '');
+}
+
+export function createFirestoreDocuments(auth: Auth, timeoutMs = REQUEST_TIMEOUT_MS): Documents {
+  const db = getFirestore(auth.app);
   let connected = Promise.resolve();
 
   async function request<Result>(send: () => Promise<Result>): Promise<Result> {
@@ -77,15 +85,39 @@ export function createFirestoreDocuments(app: FirebaseApp, timeoutMs = REQUEST_T
     }
   }
 
-  // `setDoc` never settles offline, and lands later out of order. A transaction with no read is one commit that fails.
-  function commit(write: (tx: Transaction) => void): Promise<void> {
+  /**
+   * `setDoc` never settles offline, and lands later out of order; a transaction is one commit that fails. Firestore takes
+   * it only if the document at `readPath` is still as it was read.
+   */
+  function transact(
+    readPath: string | null,
+    write: (tx: Transaction, read: DocumentSnapshot | null) => void,
+  ): Promise<void> {
     // The SDK sends one commit at a time. One that timed out behind a stalled one must not go out after all.
     let wanted = true;
     async function writeIfWanted(tx: Transaction): Promise<void> {
+      const read = readPath === null ? null : await tx.get(doc(db, readPath));
       if (!wanted) throw new Error('The write was given up on.');
-      write(tx);
+      write(tx, read);
     }
-    return request(() => runTransaction(db, writeIfWanted, { maxAttempts: 1 })).finally(() => (wanted = false));
+    // The SDK's own retries would also repeat a commit that got no answer, and so hide it from the fence.
+    const send = (conflicts = 0): Promise<void> =>
+      runTransaction(db, writeIfWanted, { maxAttempts: 1 }).catch((error: unknown) => {
+        if (isConflict(error) && conflicts < MAX_CONFLICTS) return send(conflicts + 1);
+        throw error;
+      });
+    return request(() => send()).finally(() => (wanted = false));
+  }
+
+  const fenced = createFence((uid) =>
+    transact(null, (tx) => tx.set(doc(db, fencePath(uid)), { movedAt: serverTimestamp() })),
+  );
+
+  async function commit(paths: string[], write: (tx: Transaction) => void): Promise<void> {
+    // The outbox starts from the saved account, which can be before the session is restored.
+    await request(() => auth.authStateReady());
+    const uid = auth.currentUser?.uid;
+    return uid && paths.some(needsFence) ? fenced(uid, () => transact(fencePath(uid), write)) : transact(null, write);
   }
 
   const documents: Documents = {
@@ -118,21 +150,27 @@ export function createFirestoreDocuments(app: FirebaseApp, timeoutMs = REQUEST_T
 
     async createOnce(path, fields) {
       try {
-        await commit((tx) => tx.set(doc(db, path), encodeFields(fields)));
+        await commit([path], (tx) => tx.set(doc(db, path), encodeFields(fields)));
       } catch (error) {
         // To a create-only rule, a repeat looks like an update.
         if (!(error instanceof Refusal && (await documents.get(path)))) throw error;
       }
     },
 
-    merge: (path, fields) => commit((tx) => tx.set(doc(db, path), encodeFields(fields), { merge: true })),
+    merge: (path, fields) => commit([path], (tx) => tx.set(doc(db, path), encodeFields(fields), { merge: true })),
+
+    revise: (path, change) =>
+      transact(path, (tx, read) => {
+        const fields = change(read && toDoc(read));
+        if (fields) tx.set(doc(db, path), encodeFields(fields), { merge: true });
+      }),
 
     update: (fieldsByPath) =>
-      commit((tx) => {
+      commit(Object.keys(fieldsByPath), (tx) => {
         for (const [path, fields] of Object.entries(fieldsByPath)) tx.update(doc(db, path), encodeFields(fields));
       }),
 
-    remove: (path) => commit((tx) => tx.delete(doc(db, path))),
+    remove: (path) => commit([path], (tx) => tx.delete(doc(db, path))),
 
     reconnect() {
       connected = connected.then(() => disableNetwork(db)).then(() => enableNetwork(db));

@@ -22,6 +22,7 @@ export function lazyDocuments(load: () => Promise<Documents>): Documents {
       listenOnceLoaded(loaded, (documents) => documents.watchList(query, onDocs, onError), onError),
     createOnce: async (path, fields) => (await loaded()).createOnce(path, fields),
     merge: async (path, fields) => (await loaded()).merge(path, fields),
+    revise: async (path, change) => (await loaded()).revise(path, change),
     update: async (fieldsByPath) => (await loaded()).update(fieldsByPath),
     remove: async (path) => (await loaded()).remove(path),
     reconnect: async () => (await loading?.catch(() => undefined))?.reconnect(),

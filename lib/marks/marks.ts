@@ -1,4 +1,3 @@
-import { Refusal } from '@/domain/refusal';
 import { newId } from '@/lib/device/ids';
 import { SERVER_TIME } from '@/lib/firebase/documents';
 import { isOfKind } from '@/lib/outbox/entry';
@@ -6,7 +5,6 @@ import type { Courier } from '@/lib/store/appFeature';
 import type { AppThunk, RootState } from '@/lib/store/store';
 import { toastError } from '@/lib/store/toastsSlice';
 
-import { noteUnanswered, watchForLateWrite } from './lateWrites';
 import { markWritten } from './marksSlice';
 import type { MarkWish } from './wish';
 
@@ -34,18 +32,10 @@ export const wishMark =
 
 export const markCourier: Courier<'mark'> = {
   deliver:
-    ({ payload: wish }) =>
+    ({ payload: { path, fields } }) =>
     async (dispatch, _getState, { documents }) => {
-      const { path, fields } = wish;
-      const on = fields !== null;
-      try {
-        await (on ? documents.createOnce(path, { ...fields, createdAt: SERVER_TIME }) : documents.remove(path));
-      } catch (error) {
-        if (!(error instanceof Refusal)) dispatch(noteUnanswered(path, on));
-        throw error;
-      }
-      dispatch(markWritten(path, on));
-      dispatch(watchForLateWrite(path, on, () => dispatch(wishMark(wish))));
+      await (fields ? documents.createOnce(path, { ...fields, createdAt: SERVER_TIME }) : documents.remove(path));
+      dispatch(markWritten(path, fields !== null));
     },
   gaveUp:
     ({ id, payload }) =>

@@ -8,6 +8,7 @@ import { newId } from '@/lib/device/ids';
 import { SERVER_TIME } from '@/lib/firebase/documents';
 import { isOfKind, type OutboxEntry } from '@/lib/outbox/entry';
 import { selectOutbox } from '@/lib/outbox/outboxSlice';
+import { takeBack } from '@/lib/outbox/takeBack';
 import { selectLens } from '@/lib/people/lens';
 import type { Courier } from '@/lib/store/appFeature';
 import { receive } from '@/lib/store/entities';
@@ -71,8 +72,8 @@ export const postComment =
 
 export const deleteComment =
   (comment: ShownComment): AppThunk<Promise<void>> =>
-  async (dispatch, _getState, { call, outbox }) => {
-    if (comment.delivery) return outbox.discard(comment.id);
+  async (dispatch, _getState, { call }) => {
+    if (comment.delivery) return dispatch(takeBack(comment.id, { commentId: comment.id }));
     await call('deleteReelComment', { id: comment.id });
     dispatch(commentChanged({ ...comment, status: 'removed' }));
     dispatch(moveCount(comment.reelId, -1));

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
 import { deleteApp, initializeApp } from 'firebase/app';
+import { initializeAuth } from 'firebase/auth';
 import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
 
-import { HOST, PORTS } from '@/dev/addresses';
+import { FIREBASE_OPTIONS, HOST, PORTS } from '@/dev/addresses';
 import { createLocalPushSender } from '@/dev/push/localPushSender';
 import { createLocalPushService } from '@/dev/push/localPushService';
 import { createFirestoreDocuments } from '@/lib/firebase/firestoreDocuments';
@@ -16,9 +17,9 @@ jest.mock('@/lib/device/notifications', () => ({ readDeviceToken: async () => 'd
 describePushContract({
   sender: ({ db }) => createLocalPushSender(db),
   device({ projectId }, uid) {
-    const app = initializeApp({ projectId }, randomUUID());
+    const app = initializeApp({ ...FIREBASE_OPTIONS, projectId }, randomUUID());
     connectFirestoreEmulator(getFirestore(app), HOST, PORTS.firestore, { mockUserToken: { sub: uid } });
-    const documents = createFirestoreDocuments(app);
+    const documents = createFirestoreDocuments(initializeAuth(app));
     const watch: Identity['watch'] = (onChange) => {
       onChange(uid);
       return () => undefined;

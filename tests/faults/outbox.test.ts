@@ -1,16 +1,24 @@
-import { type Fault, FAULTS } from '@/dev/faults/faultyLink';
+import { FAULTS } from '@/dev/faults/faultyLink';
 import { addDirectChat, addGroup } from '@/dev/harness/chat';
 import { addChirp } from '@/dev/harness/chirps';
 import { type Random, seededRandom } from '@/dev/harness/random';
-import { messagesPath } from '@/domain/chat/conversation';
+import { addReel } from '@/dev/harness/reels';
+import { messagesPath, receiptsPath } from '@/domain/chat/conversation';
 import { chunk } from '@/domain/collections';
-import { likePath } from '@/domain/marks';
+import { type Vote, votePath } from '@/domain/events/report';
+import { blockPath, followPath, likePath, repostPath } from '@/domain/marks';
 import { HOUR_MS } from '@/domain/time';
 import { readQuery } from '@/functions/src/core/documents';
-import { sendMessage } from '@/lib/chat/sendMessage';
+import { discardMessage, sendMessage } from '@/lib/chat/sendMessage';
 import { EMPTY_DRAFT } from '@/lib/chirps/draft';
 import { discardChirp, postChirp } from '@/lib/chirps/posting';
+import { toggleVote } from '@/lib/events/votes';
+import { SERVER_TIME } from '@/lib/firebase/documents';
 import { wishMark } from '@/lib/marks/marks';
+import { setBlocked } from '@/lib/people/blocks';
+import { setFollowing } from '@/lib/people/follows';
+import { deleteComment, postComment, selectComments } from '@/lib/reels/comments';
+import type { AppThunk } from '@/lib/store/store';
 
 import { type Device, worldWithDevices } from './support/device';
 import { FULL, numbers } from './support/size';
@@ -138,24 +146,115 @@ describe('a stalled write that lands late', () => {
     expect(JSON.stringify(await stored('chirps'))).not.toContain('haste');
   });
 
-  test('does not undo a later tap', async () => {
-    const targetId = await addChirp(world.ctx, { authorId: (await world.addMember()).id, text: 'Otters' });
-    async function isLikedAfter(...taps: [on: boolean, fault?: Fault][]) {
+  /** Leaves the device offline, with one entry in its outbox whose write is still on the way. */
+  async function stall(device: Device, send: () => unknown) {
+    device.link.plan = ['stalled'];
+    await Promise.all([send(), device.link.nextStall()]);
+    device.store.runtime.outbox.setOnline(false);
+    return outboxOf(device)[0];
+  }
+
+  test('does not deliver a message that was discarded, and deletes one that got there first', async () => {
+    async function chatAfter(landsFirst: boolean) {
       const device = await newDevice();
-      const path = likePath(device.uid, targetId);
-      for (const [on, fault = null] of taps) {
-        device.link.plan = [fault];
-        const fields = on ? { userId: device.uid, targetType: 'chirp', targetId } : null;
-        device.store.dispatch(wishMark({ path, fields, failure: 'Couldn’t.' }));
+      const chatId = await addDirectChat(world.ctx, device.uid, (await world.addMember()).id);
+      device.store.dispatch(discardMessage(await stall(device, () => say(device, chatId, 'Said in haste'))));
+      if (landsFirst) await device.link.landStalled();
+      await device.restart();
+      await sendEverything(device);
+      expect(await device.link.landStalled()).toBe(landsFirst ? 0 : 1);
+      return (await stored(messagesPath(chatId))).map(({ status, text }) => [status, text]);
+    }
+    expect(await Promise.all([false, true].map(chatAfter))).toEqual([[], [['deleted', undefined]]]);
+  });
+
+  test('does not post a comment that was discarded', async () => {
+    const device = await newDevice();
+    const reelId = await addReel(world.ctx, device.uid);
+    const { id } = await stall(device, () => device.store.dispatch(postComment(reelId, 'Said in haste')));
+    await device.store.dispatch(deleteComment(selectComments(device.store.getState(), reelId, [])[0]));
+    await device.restart();
+    await sendEverything(device);
+    expect(await device.link.landStalled()).toBe(1);
+    expect(await world.read(`reelComments/${id}`)).toBeNull();
+  });
+
+  describe.each(['in the same run', 'after a restart'])('does not undo a later tap %s', (when) => {
+    /** The last tap but one is stalled, and lands after the last. Resolves to the document as it is left. */
+    async function leftBy<Wish>(
+      wishes: Wish[],
+      pathOf: (uid: string) => string,
+      tap: (wish: Wish, uid: string) => AppThunk,
+    ) {
+      const device = await newDevice();
+      for (const [index, wish] of wishes.entries()) {
+        const send = () => device.store.dispatch(tap(wish, device.uid));
+        if (index === wishes.length - 2) {
+          await stall(device, send);
+          await (when === 'after a restart' ? device.restart() : device.store.runtime.outbox.setOnline(true));
+        } else send();
         await sendEverything(device);
       }
-      // Once this is answered, the app's listener on the same document is in place too.
-      await device.store.runtime.documents.get(path);
-      await Promise.all([device.link.nextWrite(), device.link.landStalled()]);
-      await sendEverything(device);
-      return (await world.read(path)) !== null;
+      // Nothing is left running that could put it right.
+      device.store.runtime.outbox.stop();
+      expect(await device.link.landStalled()).toBe(1);
+      return world.read(pathOf(device.uid));
     }
-    const ends = [isLikedAfter([true, 'stalled'], [false]), isLikedAfter([true], [false, 'stalled'], [true])];
-    expect(await Promise.all(ends)).toEqual([false, true]);
+
+    test('of a like, repost, follow, block or vote', async () => {
+      const other = await world.addMember();
+      const id = await addChirp(world.ctx, { authorId: other.id, text: 'Otters' });
+      await world.db.doc(`chirps/${id}`).update({ isReport: true });
+      const mark = (path: string, fields) => wishMark({ path, fields: fields || null, failure: 'Couldn’t.' });
+      const switches: [(uid: string) => string, (on: boolean, uid: string) => AppThunk][] = [
+        [
+          (uid) => likePath(uid, id),
+          (on, userId) => mark(likePath(userId, id), on && { userId, targetType: 'chirp', targetId: id }),
+        ],
+        [
+          (uid) => repostPath(uid, id),
+          (on, authorId) => mark(repostPath(authorId, id), on && { authorId, repostOfId: id }),
+        ],
+        [(uid) => followPath(uid, other.id), (on) => setFollowing(other.id, on)],
+        [(uid) => blockPath(uid, other.id), (on) => setBlocked(other, on)],
+      ];
+      const isOnAfter = (last: boolean) =>
+        Promise.all(switches.map(async (each) => (await leftBy([last, !last, last], ...each)) !== null));
+
+      const [turnedOn, turnedOff, answer] = await Promise.all([
+        isOnAfter(true),
+        isOnAfter(false),
+        leftBy<Vote>(
+          ['confirm', 'dispute', 'confirm'],
+          (uid) => votePath(uid, id),
+          (vote) => toggleVote(id, vote),
+        ),
+      ]);
+      expect(turnedOn).toEqual([true, true, true, true]);
+      expect(turnedOff).toEqual([false, false, false, false]);
+      expect(answer).toMatchObject({ vote: 'confirm' });
+    });
+  });
+
+  test('does not undo a later setting or receipt', async () => {
+    const { uid, link, store } = await newDevice();
+    const { documents } = store.runtime;
+    const settings = `notificationSettings/${uid}`;
+    const receipt = `${receiptsPath(await addDirectChat(world.ctx, uid, (await world.addMember()).id))}/${uid}`;
+    const writes = [
+      (on: boolean) => documents.merge(settings, { like: on }),
+      (on: boolean) => documents.revise(receipt, () => ({ deliveredTo: SERVER_TIME, read: on ? '1-2;' : '' })),
+    ];
+    for (const write of writes) {
+      await write(true);
+      link.plan = ['stalled'];
+      await expect(write(false)).rejects.toThrow();
+      await write(true);
+    }
+    expect(await link.landStalled()).toBe(2);
+    expect(await Promise.all([settings, receipt].map((path) => world.read(path)))).toMatchObject([
+      { like: true },
+      { read: '1-2;' },
+    ]);
   });
 });

@@ -71,6 +71,10 @@ export function createTestApp({
           watchList: answerOnce([]),
           createOnce: accept(),
           merge: accept(),
+          revise: jest.fn(async (path, change) => {
+            const fields = change(await store.runtime.documents.get(path));
+            if (fields) await store.runtime.documents.merge(path, fields);
+          }),
           update: accept(),
           remove: accept(),
           reconnect: accept(),

@@ -95,13 +95,24 @@ export function markRestored({ db }: ServerContext, ref: MessageRef): Promise<vo
   });
 }
 
+/** If the message has not arrived, an empty copy holds its id: the rules then refuse a stalled write of it. */
+function readOrHoldId({ db, clock }: ServerContext, ref: MessageRef, senderId: string): Promise<Message | null> {
+  return db.runTransaction(async (tx) => {
+    const message = await readDoc<Message>(db, messagePath(ref), tx);
+    if (!message)
+      tx.set(db.doc(withheldPath(ref)), { senderId, keepUntil: new Date(clock.now() + DELETED_COPY_KEPT_MS) });
+    return message;
+  });
+}
+
 export const deleteMessage: Callable<'deleteMessage'> = {
   access: 'member',
   input: messageRefSchema,
   async run(ctx, uid, ref) {
     await requireMembership(ctx.db, ref.conversationId, uid);
-    const message = await readDoc<Message>(ctx.db, messagePath(ref));
-    if (message?.senderId !== uid || isGroupEvent(message.kind))
+    const message = await readOrHoldId(ctx, ref, uid);
+    if (!message) return null;
+    if (message.senderId !== uid || isGroupEvent(message.kind))
       throw new Refusal('permission-denied', 'You can delete only your own messages.');
     await markDeleted(ctx, ref);
     return null;

@@ -1,14 +1,14 @@
 import type { Firestore, Query } from 'firebase-admin/firestore';
 
 import { byIdSchema } from '@/domain/reels/calls';
-import type { Reel, ReelComment } from '@/domain/reels/reel';
+import type { Reel } from '@/domain/reels/reel';
 import { Refusal } from '@/domain/refusal';
 import { fromStored } from '@/domain/stored';
 import { deleteMatching, inPages, readDoc } from '@/functions/src/core/documents';
 import type { Callable, ServerContext } from '@/functions/src/core/feature';
 import { queueRemoval } from '@/functions/src/media/removals';
 
-import { takeDown, type Withheld, WITHHELD } from './takeDown';
+import { readCommentOrHoldId, takeDown, type Withheld, WITHHELD } from './takeDown';
 
 const authorOf = async (db: Firestore, reelId: string): Promise<string | undefined> =>
   (await readDoc<Reel>(db, `reels/${reelId}`))?.authorId;
@@ -27,8 +27,9 @@ export const deleteReelComment: Callable<'deleteReelComment'> = {
   access: 'member',
   input: byIdSchema,
   async run(ctx, uid, { id }) {
-    const comment = await readDoc<ReelComment>(ctx.db, `reelComments/${id}`);
-    if (!comment || (comment.authorId !== uid && (await authorOf(ctx.db, comment.reelId)) !== uid)) {
+    const comment = await readCommentOrHoldId(ctx, id, uid);
+    if (!comment) return null;
+    if (comment.authorId !== uid && (await authorOf(ctx.db, comment.reelId)) !== uid) {
       throw new Refusal('permission-denied', 'You can delete only your own comments, and those on your own Reels.');
     }
     return takeDown(ctx, 'reelComments', id, 'removed');

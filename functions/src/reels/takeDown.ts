@@ -61,6 +61,20 @@ export function takeDown(
   });
 }
 
+/** If the comment has not arrived, an empty copy holds its id: the rules then refuse a stalled write of it. */
+export function readCommentOrHoldId(
+  { db, clock }: ServerContext,
+  id: string,
+  authorId: string,
+): Promise<ReelComment | null> {
+  return db.runTransaction(async (tx) => {
+    const comment = await readDoc<ReelComment>(db, `reelComments/${id}`, tx);
+    const expiresAt = new Date(clock.now() + DELETED_COPY_KEPT_MS);
+    if (!comment) tx.set(db.doc(withheldPath('reelComments', id)), { authorId, content: {}, expiresAt });
+    return comment;
+  });
+}
+
 export function moderationOf(kind: Kind): Moderated {
   return {
     async capture({ db }, id) {

@@ -15,9 +15,13 @@ import { runTriggers } from '@/functions/src/core/run';
 import { accountChanged } from '@/lib/account/sessionSlice';
 import { messageCourier } from '@/lib/chat/sendMessage';
 import { chirps } from '@/lib/chirps/feature';
+import { events } from '@/lib/events/feature';
 import { createFirestoreDocuments } from '@/lib/firebase/firestoreDocuments';
 import { createIdentity } from '@/lib/firebase/identity';
 import { markCourier } from '@/lib/marks/marks';
+import { takeBackCourier } from '@/lib/outbox/takeBack';
+import { people } from '@/lib/people/feature';
+import { reels } from '@/lib/reels/feature';
 import { type AppStore, createAppStore } from '@/lib/store/store';
 import { joinedRules } from '@/scripts/support/firestoreFiles';
 import { anAccount } from '@/tests/support/samples';
@@ -49,7 +53,7 @@ async function launch(world: World, login: string, link: FaultyLink, database: R
   // A killed app's listeners would go on reconnecting, since the test's process lives on.
   let die: (reason: Error) => void;
   const death = new Promise<Error>((resolve) => (die = resolve));
-  const gateway = createFirestoreDocuments(app, REQUEST_TIMEOUT_MS);
+  const gateway = createFirestoreDocuments(auth, REQUEST_TIMEOUT_MS);
   const documents: typeof gateway = {
     ...gateway,
     watch(path, onDoc, onError) {
@@ -61,7 +65,13 @@ async function launch(world: World, login: string, link: FaultyLink, database: R
   const store = createAppStore(
     { firebase: { identity, documents, call: (name, input) => world.call(uid, name, input) }, clock: systemClock },
     database,
-    async () => [chirps, { couriers: { message: messageCourier, mark: markCourier } }],
+    async () => [
+      chirps,
+      events,
+      people,
+      reels,
+      { couriers: { message: messageCourier, mark: markCourier, takeBack: takeBackCourier } },
+    ],
   );
   store.dispatch(accountChanged(anAccount(uid)));
   await store.runtime.local.claim(uid);

@@ -69,7 +69,10 @@ test('a refused Chirp keeps its text across a restart, and goes again under a ne
   await waitFor(() => expect(selectQueuedChirp(getState(), id)).toMatchObject({ state: 'refused', refusal }));
   const again = dispatch(postChirp(selectQueuedChirp(getState(), id)!.payload, id));
   expect(again).not.toBe(id);
-  expect(getState().outbox).toMatchObject([{ id: again, payload: { text: 'Road under water #Flood' } }]);
+  expect(getState().outbox).toMatchObject([
+    { id: again, payload: { text: 'Road under water #Flood' } },
+    { kind: 'chirpDeletion', payload: { chirpId: id } },
+  ]);
 });
 
 test('a reply that the rules deny comes to the top of the feed with a reason', async () => {

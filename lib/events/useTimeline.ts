@@ -19,6 +19,8 @@ import type { RootState } from '@/lib/store/store';
 import { type LiveSource, useLivePages } from '@/lib/store/useLivePages';
 import type { Pages } from '@/lib/store/usePages';
 
+import { useWithdrawals } from './useWithdrawals';
+
 export type TimelineFilter = 'all' | 'outlets' | 'reports' | 'chirps';
 
 const articlesOf = (eventId: string): LiveSource<NewsItem, Moment> => ({
@@ -63,10 +65,11 @@ function selectUnfiled(state: RootState, event: NewsCluster): Chirp[] {
 export function useTimeline(event: NewsCluster, filter: TimelineFilter): Pages<Moment> {
   const { id } = event;
   const withArticles = filter === 'all' || filter === 'outlets';
-  const lanes = [
-    useLivePages(useMemo(() => (withArticles ? articlesOf(id) : null), [id, withArticles])),
-    useLivePages(useMemo(() => (filter === 'outlets' ? null : chirpsOf(id, filter)), [filter, id])),
-  ];
+  const articles = useLivePages(useMemo(() => (withArticles ? articlesOf(id) : null), [id, withArticles]));
+  const chirps = useLivePages(useMemo(() => (filter === 'outlets' ? null : chirpsOf(id, filter)), [filter, id]));
+  // The lane's own listener covers only its newest page.
+  useWithdrawals(useMemo(() => chirps.items.slice(COVERAGE_PAGE.chirps).map((chirp) => chirp.id), [chirps.items]));
+  const lanes = [articles, chirps];
   // One lane alone would be drawn, and then torn apart by the other's rows.
   const loading = lanes.some(({ activity, items }) => activity === 'loading' && items.length === 0);
   const loaded = loading ? [] : interleave(lanes);

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { ChirpPreview } from '@/components/chirps/ChirpPreview';
 import { ChirpRow } from '@/components/chirps/ChirpRow';
@@ -75,6 +75,34 @@ describe('the coverage page', () => {
     await screen.findAllByRole('button', { name: /^Unlike/ });
     expect(screen.getByRole('button', { name: 'Unfollow this event' })).toBeOnTheScreen();
     expect(meter.reads).toBeLessThanOrEqual(60);
+  });
+
+  test('drops an older Chirp that is hidden and takes it back, with few listeners and none once it is left', async () => {
+    const chirps = Array.from({ length: 26 }, (_, i) => aChirp(`c${i}`, { createdAt: ago(i) }));
+    const { documents } = server(() => []);
+    const listeners = new Map();
+    const listening = (field: string) => [...listeners].filter(([{ where }]) => where[0][0] === field);
+    const tell = (field: string, docs: object[]) => act(async () => listening(field).at(-1)![1](docs));
+    await renderScreen(<NewsScreen clusterId="flood" />, {
+      documents: {
+        ...documents,
+        get: async (path) => chirps.find(({ id }) => path === `chirps/${id}`) ?? documents.get(path),
+        watchList: (query, emit) => (listeners.set(query, emit), emit([]), () => listeners.delete(query)),
+      },
+    });
+    await screen.findByText('Timeline');
+    // They arrive one by one, and each pushes another off the newest page.
+    for (let newest = 17; newest >= 0; newest--) await tell('eventIds', chirps.slice(newest, newest + 9));
+    expect(listening('__name__').map(([{ where }]) => where[0][2].length)).toEqual([15, 2]);
+
+    expect(screen.getByText('Chirp c9')).toBeOnTheScreen();
+    await tell('__name__', [{ ...chirps[9], status: 'hidden', text: '' }]);
+    expect(screen.queryByText('Chirp c9')).toBeNull();
+    await tell('__name__', []);
+    expect(await screen.findByText('Chirp c9')).toBeOnTheScreen();
+
+    fireEvent.press(screen.getByRole('link', { name: 'Chirp about this' }));
+    expect(listening('__name__')).toEqual([]);
   });
 
   test('says so when there is no such story', async () => {

@@ -10,7 +10,7 @@ import { UserName } from '@/components/people/UserName';
 import { Age } from '@/components/shell/Age';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
-import { openMenu, sheetState, openSheet } from '@/components/ui/sheets';
+import { openMenu } from '@/components/ui/sheets';
 import { Tap } from '@/components/ui/Tap';
 import { Txt } from '@/components/ui/Txt';
 import { routes } from '@/domain/routes';
@@ -41,28 +41,22 @@ const openCommentMenu =
   (dispatch, getState, { outbox }) => {
     const viewerId = selectViewerId(getState());
     const other = comment.authorId === viewerId ? undefined : selectUser(getState(), comment.authorId);
-    // The menu takes the place of the comments, so what is done to one leads back to them.
-    const comments = sheetState.current();
-    const thenBack = (act: () => unknown) => (): void => {
-      act();
-      if (comments) openSheet(comments);
-    };
     openMenu('Comment', [
       comment.delivery === 'failed' && {
         icon: 'refresh',
         title: 'Try again',
-        onPress: thenBack(() => outbox.retry(comment.id)),
+        onPress: () => outbox.retry(comment.id),
       },
       {
         icon: 'content-copy',
         title: 'Copy text',
-        onPress: thenBack(() => dispatch(copyText(comment.text, 'Text copied'))),
+        onPress: () => dispatch(copyText(comment.text, 'Text copied')),
       },
       [comment.authorId, reelAuthorId].includes(viewerId) && {
         icon: 'trash-can-outline',
         title: 'Delete comment',
         destructive: true,
-        onPress: thenBack(() => dispatch(attempt(deleteComment(comment), 'Comment deleted'))),
+        onPress: () => dispatch(attempt(deleteComment(comment), 'Comment deleted')),
       },
       dispatch(muteAction(comment)),
       other && reportAction({ targetType: 'comment', targetId: comment.id }),

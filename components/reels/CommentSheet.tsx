@@ -1,11 +1,12 @@
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useEffect, useMemo, useState } from 'react';
 
 import { PagedList } from '@/components/shell/PagedList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ReplyBox } from '@/components/ui/ReplyBox';
 import { MAX_CHARS } from '@/domain/limits';
-import type { Reel } from '@/domain/reels/reel';
+import { type Reel, reelSubject } from '@/domain/reels/reel';
 import { countGraphemes } from '@/domain/text/graphemes';
+import { selectLens } from '@/lib/people/lens';
 import { commentsOn, postComment, selectComments } from '@/lib/reels/comments';
 import { useAppDispatch, useAppSelector } from '@/lib/store/hooks';
 import { usePages } from '@/lib/store/usePages';
@@ -16,12 +17,20 @@ import { CommentRow } from './CommentRow';
 /** A new comment goes on top, where it should come into view rather than hide above the first row. */
 const SHOW_NEW_ROWS = { disabled: true };
 
-export function CommentSheet({ reel }: { reel: Reel }): ReactElement {
+export function CommentSheet({ reel, onReelGone }: { reel: Reel; onReelGone(): void }): ReactElement {
   const dispatch = useAppDispatch();
   const pages = usePages(useMemo(() => commentsOn(reel.id), [reel.id]));
   const comments = useAppSelector((state) => selectComments(state, reel.id, pages.items));
   const [draft, saveDraft] = useSavedValue<string>(`commentDraft:${reel.id}`);
   const text = draft ?? '';
+
+  // A block or mute made from a comment's menu can take away the Reel itself.
+  const passesLens = useAppSelector((state) => selectLens(state)(reelSubject(reel)));
+  const [passedAtFirst] = useState(passesLens);
+  useEffect(() => {
+    if (passedAtFirst && !passesLens) onReelGone();
+  }, [onReelGone, passedAtFirst, passesLens]);
+
   return (
     <>
       <PagedList

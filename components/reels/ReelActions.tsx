@@ -70,7 +70,13 @@ export function ReelActions({
         icon="comment-outline"
         label={`Comments, ${compactCount(reel.commentCount)}`}
         count={reel.commentCount}
-        onPress={() => openSheet({ title: 'Comments', tall: true, render: () => <CommentSheet reel={reel} /> })}
+        onPress={() =>
+          openSheet({
+            title: 'Comments',
+            tall: true,
+            render: (close) => <CommentSheet reel={reel} onReelGone={close} />,
+          })
+        }
       />
       <Action
         icon={saved ? 'bookmark' : 'bookmark-outline'}

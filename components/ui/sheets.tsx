@@ -12,7 +12,7 @@ export interface SheetRequest {
   tall?: boolean;
   /** Drawn above the navigator, so it can use the store but not a screen's focus (`useWatch`). */
   render(close: () => void): ReactNode;
-  /** Called when it closes for any reason, or another sheet takes its place. */
+  /** Called when it closes for any reason, but not when another sheet opens over it. */
   onClose?(): void;
 }
 
@@ -26,30 +26,50 @@ export interface SheetAction {
   whileOpen?(): Promise<unknown>;
 }
 
-let current: (SheetRequest & { key: number }) | null = null;
+export interface OpenSheet extends SheetRequest {
+  key: number;
+  /** Returns to the sheet beneath, if there is one. Any that are over this one close with it. */
+  close(): void;
+}
+
+let stack: readonly OpenSheet[] = [];
 let opened = 0;
 const listeners = new Set<() => void>();
 
-function show(request: SheetRequest | null): void {
-  // A sheet moves only for a keyboard that opens after it, so one that is already up would cover it.
-  if (request && Platform.OS !== 'web') Keyboard.dismiss();
-  const previous = current;
-  current = request && { ...request, key: ++opened };
+function show(sheets: readonly OpenSheet[]): void {
+  const closed = stack.filter((sheet) => !sheets.includes(sheet));
+  stack = sheets;
   listeners.forEach((listener) => listener());
-  previous?.onClose?.();
+  closed.reverse().forEach(({ onClose }) => onClose?.());
 }
 
-/** The state that `SheetHost` draws. The app has one sheet whose content changes, since iOS shows one modal at a time. */
+/** The sheets beneath the one that matches, or all of them if none does. */
+function beneath(matches: (sheet: OpenSheet) => boolean): readonly OpenSheet[] {
+  const index = stack.findIndex(matches);
+  return index < 0 ? stack : stack.slice(0, index);
+}
+
+/** The state that `SheetHost` draws. All sheets share one modal, since iOS shows one at a time. */
 export const sheetState = {
-  current: () => current,
+  stack: () => stack,
+  current: () => stack.at(-1) ?? null,
   subscribe(listener: () => void): () => void {
     listeners.add(listener);
     return () => listeners.delete(listener);
   },
 };
 
-export const openSheet = (request: SheetRequest): void => show(request);
-export const closeSheet = (): void => show(null);
+/** Opens over any sheet that is open. One of the same title gives way, so that a double tap doesn't leave two. */
+export function openSheet(request: SheetRequest): void {
+  // A sheet moves only for a keyboard that opens after it, so one that is already up would cover it.
+  if (Platform.OS !== 'web') Keyboard.dismiss();
+  const key = ++opened;
+  const close = (): void => show(beneath((sheet) => sheet.key === key));
+  show([...beneath(({ title }) => title === request.title), { ...request, key, close }]);
+}
+
+/** Closes the open sheet and all beneath it, for leaving the screen that they belong to. */
+export const closeSheet = (): void => stack[0]?.close();
 
 export function openMenu(title: string, actions: readonly (SheetAction | false | null | undefined)[]): void {
   const rows = actions.filter((action) => !!action);

@@ -53,6 +53,35 @@ test('a comment shows at once, and is counted when it has gone', async () => {
   expect(await screen.findByLabelText('Comments, 1', { hidden: true })).toBeOnTheScreen();
 });
 
+test('a comment’s menu and its question lead back to the comments as they were, unless the Reel has gone', async () => {
+  const items = ['ada', 'bea'].map((id) => ({
+    id,
+    reelId: 'a',
+    authorId: id,
+    text: `Said by ${id}`,
+    likeCount: 0,
+    createdAt: 1,
+  }));
+  const getReelComments = jest.fn(() => ({ items, cursor: null, bundle: { users: [aUser('bea')] } }));
+  await renderScreen(<ReelsScreen />, { services, calls: { recommendReels: pageOf(aReel('a')), getReelComments } });
+  async function press(...names: string[]) {
+    for (const name of names) {
+      const buttons = await screen.findAllByRole('button', { name });
+      await act(async () => fireEvent.press(buttons.at(-1)!));
+    }
+  }
+  await press('Comments, 0', 'More about this comment');
+  expect(screen.queryAllByTestId('comment')).toHaveLength(0);
+  await press('Close');
+  expect(screen.getAllByTestId('comment')).toHaveLength(2);
+  await press('More about this comment', 'Block @bea', 'Block');
+  expect(screen.getByTestId('comment')).toHaveTextContent(/Said by ada/);
+  expect(getReelComments).toHaveBeenCalledTimes(1);
+
+  await press('More about this comment', 'Block @ada', 'Block');
+  expect(screen.queryByLabelText('Add a comment', { hidden: true })).toBeNull();
+});
+
 test('a failed Reel’s retry has its caption and tags', async () => {
   await renderScreen(<NewReelScreen retryId="a" />, {
     services,

@@ -14,8 +14,9 @@ export const routes = {
   onboarding: '/onboarding',
   local: '/local',
   search: (q?: string): string => withQuery('/search', { q }),
-  compose: (about: { replyTo?: string; news?: string; report?: '1'; unsent?: string } = {}): string =>
-    withQuery('/compose', about),
+  compose: (
+    about: { replyTo?: string; news?: string; report?: '1'; unsent?: string; tag?: string; topic?: string } = {},
+  ): string => withQuery('/compose', about),
   chirp: (id: string): string => `/chirp/${id}`,
   hashtag: (tag: string): string => `/tag/${encodeURIComponent(tag)}`,
   topic: (topic: string): string => `/topic/${topic}`,

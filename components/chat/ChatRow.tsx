@@ -12,6 +12,7 @@ import { routes } from '@/domain/routes';
 import { selectPreview } from '@/lib/chat/preview';
 import { selectChatTitle, selectConversation, selectIsMuted, selectUnread } from '@/lib/chat/selectors';
 import { selectThread } from '@/lib/chat/thread';
+import { quoted } from '@/lib/format/quoted';
 import { shortAge } from '@/lib/format/time';
 import { useAppDispatch, useAppSelector } from '@/lib/store/hooks';
 import { useNow } from '@/lib/store/useNow';
@@ -59,7 +60,7 @@ export const ChatRow = memo(function ChatRow({ chatId, selected, onChoose }: Cha
         </View>
         <View className="min-h-5 flex-row items-center gap-2">
           <Txt variant="row" color={unread > 0 ? 'ink' : 'soft'} numberOfLines={1} className="flex-1">
-            {preview}
+            {quoted(preview)}
           </Txt>
           {failed && <Icon name="alert-circle" color="bad" size={18} />}
           {muted && <Icon name="bell-off-outline" color="faint" size={16} />}

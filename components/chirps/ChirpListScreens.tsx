@@ -24,14 +24,16 @@ interface TitledListProps {
   title: string;
   icon: IconName;
   source: ChirpSource;
+  /** Opens a Chirp that would be in this list. */
+  composeHref: string;
   menu?: ReactNode;
 }
 
-function TitledList({ title, icon, source, menu }: TitledListProps): ReactElement {
+function TitledList({ title, icon, source, composeHref, menu }: TitledListProps): ReactElement {
   const list = useChirpList(source);
   const empty = (
     <EmptyState icon={icon} title="No Chirps yet" message={`Be the first to post about ${title}.`}>
-      <Button small title="Write a Chirp" href={routes.compose()} />
+      <Button small title="Write a Chirp" href={composeHref} />
     </EmptyState>
   );
   return (
@@ -62,7 +64,7 @@ export function HashtagScreen({ typed }: { typed: string }): ReactElement {
         title="You muted this hashtag"
         header={<PageHeader title={title}>{menu}</PageHeader>}
       >
-        <TitledList title={title} icon="pound" source={source} menu={menu} />
+        <TitledList title={title} icon="pound" source={source} composeHref={routes.compose({ tag })} menu={menu} />
       </MuteGate>
     </Page>
   );
@@ -74,7 +76,12 @@ export function TopicScreen({ typed }: { typed: string }): ReactElement {
   if (!topic || !source) return <NotFoundScreen />;
   return (
     <Page title={topicLabel(topic)}>
-      <TitledList title={topicLabel(topic)} icon={TOPIC_LOOK[topic].icon} source={source} />
+      <TitledList
+        title={topicLabel(topic)}
+        icon={TOPIC_LOOK[topic].icon}
+        source={source}
+        composeHref={routes.compose({ topic })}
+      />
     </Page>
   );
 }

@@ -6,6 +6,8 @@ import { Page } from '@/components/ui/Page';
 import { PageHeader } from '@/components/ui/PageHeader';
 import { RowsSkeleton } from '@/components/ui/Skeleton';
 import { routes } from '@/domain/routes';
+import { hashtagsIn } from '@/domain/text/spans';
+import { TOPICS } from '@/domain/topics';
 import { type ChirpDraft, EMPTY_DRAFT } from '@/lib/chirps/draft';
 import { loadNewsRef } from '@/lib/chirps/newsRef';
 import { postChirp } from '@/lib/chirps/posting';
@@ -22,8 +24,19 @@ import { OtherDrafts } from './OtherDrafts';
 
 export type ComposeParams = NonNullable<Parameters<typeof routes.compose>[0]>;
 
-/** Gathers what the form starts from: a saved draft, a refused Chirp, or the parent or article in the link. */
-export function ComposeScreen({ replyTo, news, report, unsent }: ComposeParams): ReactElement {
+/** A link can hold anything, so only a real hashtag or topic is taken from it. */
+function draftFromLink({ replyTo, tag = '', topic }: ComposeParams): ChirpDraft {
+  const [hashtag] = hashtagsIn(`#${tag}`);
+  return {
+    ...EMPTY_DRAFT,
+    text: hashtag ? `#${hashtag} ` : '',
+    topics: TOPICS.filter((known) => known === topic),
+    replyToId: replyTo || null,
+  };
+}
+
+/** Gathers what the form starts from: a saved draft, a refused Chirp, or what the link names. */
+export function ComposeScreen({ replyTo, news, report, unsent, tag, topic }: ComposeParams): ReactElement {
   const dispatch = useAppDispatch();
   const online = useAppSelector(selectIsOnline);
   const [drafts, saveDraft] = useDrafts();
@@ -31,8 +44,8 @@ export function ComposeScreen({ replyTo, news, report, unsent }: ComposeParams):
   const queued = useAppSelector((state) => (unsent ? selectQueuedChirp(state, unsent) : undefined));
   const refused = queued?.state === 'refused' ? queued : undefined;
 
-  const path = routes.compose({ replyTo, news, unsent });
-  const fresh = article.value !== undefined && { ...EMPTY_DRAFT, replyToId: replyTo || null, newsRef: article.value };
+  const path = routes.compose({ replyTo, news, unsent, tag, topic });
+  const fresh = article.value !== undefined && { ...draftFromLink({ replyTo, tag, topic }), newsRef: article.value };
   const found = drafts && (drafts[path] ?? refused?.payload ?? fresh);
   // Held from the first time, since emptying the text removes the draft that it may have come from.
   const [start, setStart] = useState<ChirpDraft>();

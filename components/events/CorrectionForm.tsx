@@ -10,6 +10,7 @@ import { chirpTextProblem } from '@/domain/chirps/text';
 import { MAX_CHARS } from '@/domain/limits';
 import { countGraphemes, fitsLimit } from '@/domain/text/graphemes';
 import { correctChirp, correctionDraftKey } from '@/lib/events/amendments';
+import { quoted } from '@/lib/format/quoted';
 import { useAppDispatch } from '@/lib/store/hooks';
 import { useSavedValue } from '@/lib/store/useSavedValue';
 
@@ -27,7 +28,7 @@ export function CorrectionForm({ chirp, onDone }: { chirp: Chirp; onDone(): void
     <View className="gap-3 px-5 pb-2">
       <View className="border-l-2 border-line pl-3">
         <Txt variant="row" color="soft" numberOfLines={4} directionOf={chirp.text}>
-          {chirp.text}
+          {quoted(chirp.text)}
         </Txt>
       </View>
       <TextField

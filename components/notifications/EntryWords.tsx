@@ -11,6 +11,7 @@ import { whatHappened } from '@/domain/notifications/kinds';
 import { MAX_NOTIFIED_MARKS, type Notification } from '@/domain/notifications/notification';
 import { digestText } from '@/lib/events/wording';
 import { counted } from '@/lib/format/count';
+import { quoted } from '@/lib/format/quoted';
 import { useUser } from '@/lib/people/useUser';
 import { selectChirp, selectCluster } from '@/lib/store/entities';
 import { useAppSelector, useRuntime } from '@/lib/store/hooks';
@@ -95,11 +96,11 @@ export function EntryDetail({ entry }: { entry: Notification }): ReactElement | 
   return (
     <>
       <Txt {...(isOwn || outdated ? REMINDER : QUOTATION)} directionOf={quote}>
-        {quote}
+        {quoted(quote)}
       </Txt>
       {correction ? (
         <Txt {...(isOwn ? REMINDER : QUOTATION)} directionOf={correction}>
-          {`Correction: ${correction}`}
+          {`Correction: ${quoted(correction)}`}
         </Txt>
       ) : null}
       {entry.digest && (

@@ -7,6 +7,7 @@ import { Txt } from '@/components/ui/Txt';
 import { routes } from '@/domain/routes';
 import { counted } from '@/lib/format/count';
 import { selectFollowerCount } from '@/lib/people/follows';
+import { quoted } from '@/lib/format/quoted';
 import { useUser } from '@/lib/people/useUser';
 import { useAppSelector } from '@/lib/store/hooks';
 
@@ -46,7 +47,7 @@ export const PersonRow = memo(function PersonRow({ userId, end, ...tap }: Person
           )}
           {offersFollow && bioPasses && present?.bio ? (
             <Txt variant="small" numberOfLines={2} directionOf={present.bio} className="mt-1">
-              {present.bio}
+              {quoted(present.bio)}
             </Txt>
           ) : null}
         </View>

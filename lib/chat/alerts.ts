@@ -1,6 +1,7 @@
 import { selectLens } from '@/lib/people/lens';
 import { routes } from '@/domain/routes';
 import type { Stop } from '@/lib/firebase/documents';
+import { quoted } from '@/lib/format/quoted';
 import { badgesChanged } from '@/lib/store/badgesSlice';
 import { selectIsForeground } from '@/lib/store/deviceSlice';
 import type { AppThunk } from '@/lib/store/store';
@@ -43,7 +44,8 @@ export const announceArrivals =
         announcedTo.set(id, message.createdAt);
         if (id === openId || selectIsMuted(state, id) || !selectIsForeground(state)) continue;
         if (!selectLens(state)({ authorId: message.senderId })) continue;
-        dispatch(toast(`${sender}${name ? ` in ${name}` : ''}: ${selectGist(state, message)}`, routes.chat(id)));
+        const line = `${sender}${name ? ` in ${name}` : ''}: ${selectGist(state, message)}`;
+        dispatch(toast(quoted(line), routes.chat(id)));
       }
     });
   };

@@ -10,7 +10,7 @@ import { ThreadScreen } from '@/components/chirps/ThreadScreen';
 import type { Chirp } from '@/domain/chirps/chirp';
 import { EMPTY_CIRCLE } from '@/domain/people/circle';
 import { connectionChanged } from '@/lib/store/watchDevice';
-import { renderScreen } from '@/tests/support/renderScreen';
+import { renderApp, renderScreen } from '@/tests/support/renderScreen';
 import { aChirp, aCluster, anAccount, aUser } from '@/tests/support/samples';
 
 const users = [aUser('ada'), aUser('bea'), aUser('troll'), aUser('gone', { deleted: true })];
@@ -111,4 +111,18 @@ test('a shared Chirp that has since been deleted loses its text', async () => {
   const options = serving([], [aChirp('a', { status: 'removed', text: '' })]);
   await renderScreen(<ChirpPreview chirpId="a" />, { ...options, bundle: { users, chirps: [aChirp('a')] } });
   expect(await screen.findByText('Chirp deleted')).toBeOnTheScreen();
+});
+
+describe('"Write a Chirp" on an empty page', () => {
+  test('fills in the hashtag', async () => {
+    await renderApp('/tag/Flood');
+    fireEvent.press(await screen.findByText('Write a Chirp'));
+    expect(await screen.findByLabelText('Chirp text')).toHaveDisplayValue('#flood ');
+  });
+
+  test('chooses the topic', async () => {
+    await renderApp('/topic/weather');
+    fireEvent.press(await screen.findByText('Write a Chirp'));
+    expect(await screen.findByRole('checkbox', { name: 'Weather' })).toBeChecked();
+  });
 });

@@ -59,3 +59,13 @@ it('links to settings when pushes were refused, and puts back a switch that coul
   expect(screen.getByRole('switch', { name: 'Likes' })).not.toBeChecked();
   expect(screen.getByRole('switch', { name: 'Reposts' })).toBeChecked();
 });
+
+it('keeps the @ of a mention at its start, in a right-to-left Chirp and its correction', async () => {
+  const chirp = aChirp('c1', { text: 'شكرًا @maya', correction: { text: 'أقصد @owen', at: 1 } });
+  await renderScreen(<NotificationsScreen />, {
+    calls: { getNotifiedItems: () => ({ bundle: { users: [aUser('ada')], chirps: [chirp] } }) },
+    documents: { watchList: showing([anEntry('a')]) },
+  });
+  expect(await screen.findByText('شكرًا \u2068@maya\u2069')).toBeOnTheScreen();
+  expect(screen.getByText('Correction: أقصد \u2068@owen\u2069')).toBeOnTheScreen();
+});

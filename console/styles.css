@@ -98,6 +98,14 @@ p a:hover {
   align-items: center;
   gap: 8px;
 }
+/* Large enough for a thumb, without making its row taller. */
+.row > a {
+  display: flex;
+  align-items: center;
+  min-width: 44px;
+  min-height: 44px;
+  margin-block: -12px;
+}
 .fields {
   align-items: end;
 }
@@ -124,7 +132,7 @@ p a:hover {
 }
 .shell > main {
   max-width: 1128px;
-  padding: 24px;
+  padding: 16px;
 }
 .panes {
   display: grid;
@@ -174,6 +182,9 @@ nav a[aria-current] {
   .shell {
     display: grid;
     grid-template-columns: 248px 1fr;
+  }
+  .shell > main {
+    padding: 24px;
   }
   .sidebar {
     position: sticky;
@@ -325,7 +336,7 @@ summary {
   border-radius: 12px;
   background: var(--hover);
 }
-.reported :is(img, video) {
+.reported :is(img, video, audio) {
   display: block;
   max-width: 100%;
   max-height: 420px;

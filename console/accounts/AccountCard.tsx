@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { AuditEntries } from '@/console/audit/AuditEntries';
 import { Problem } from '@/console/parts/Outcome';
 import { Tag } from '@/console/parts/Tag';
+import { Written } from '@/console/parts/Written';
 import { useAction } from '@/console/requests';
 import type { AccountRecord } from '@/domain/moderation/calls';
 import { type Badge, BADGE_LABELS, BADGES, nameOf } from '@/domain/people/user';
@@ -61,9 +62,7 @@ export function AccountCard({ account, onChanged }: AccountProps): ReactElement 
           <p className="soft small">
             @{user.handle} · {counted(user.followerCount, 'follower')} · Joined {fullTime(user.createdAt)}
           </p>
-          <p className="written" dir="auto">
-            {user.bio}
-          </p>
+          <Written text={user.bio} />
           <AccountActions account={account} onChanged={onChanged} />
         </>
       )}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { links } from '@/console/links';
 import { Person } from '@/console/parts/Person';
+import { Written } from '@/console/parts/Written';
 import type { StaffPage } from '@/domain/moderation/calls';
 import type { AuditEntry } from '@/domain/moderation/case';
 import { TARGET_NOUNS } from '@/domain/moderation/target';
@@ -32,9 +33,7 @@ export function AuditEntries({ page: { items, users } }: { page: StaffPage<Audit
             {entry.staffId ? <Person id={entry.staffId} among={users} /> : 'An operator'} {deedOf(entry)}{' '}
             <Person id={entry.userId} among={users} />
           </p>
-          <p className="written soft" dir="auto">
-            {entry.note}
-          </p>
+          <Written soft text={entry.note} />
           <p className="row soft small">
             {fullTime(entry.createdAt)}
             {entry.caseId && (

@@ -4,6 +4,7 @@ import { AccountCard } from '@/console/accounts/AccountCard';
 import { Outcome } from '@/console/parts/Outcome';
 import { Person } from '@/console/parts/Person';
 import { Tag } from '@/console/parts/Tag';
+import { Written } from '@/console/parts/Written';
 import { useAnswer } from '@/console/requests';
 import type { CaseFile } from '@/domain/moderation/calls';
 import { REASON_LABELS } from '@/domain/moderation/report';
@@ -31,11 +32,7 @@ function Reports({ file }: { file: CaseFile }): ReactElement {
               <Tag color="alert">{REASON_LABELS[reason]}</Tag>
               <span className="soft small end">{fullTime(createdAt)}</span>
             </p>
-            {note && (
-              <p className="written" dir="auto">
-                {note}
-              </p>
-            )}
+            {note && <Written text={note} />}
           </li>
         ))}
       </ul>

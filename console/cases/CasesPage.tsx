@@ -10,6 +10,7 @@ import { REASON_LABELS } from '@/domain/moderation/report';
 import { TARGET_NOUNS } from '@/domain/moderation/target';
 import { DELETED_USER_NAME, type User } from '@/domain/people/user';
 import { counted } from '@/lib/format/count';
+import { quoted } from '@/lib/format/quoted';
 import { shortAge } from '@/lib/format/time';
 
 import { CaseDetail } from './CaseDetail';
@@ -30,7 +31,9 @@ function CaseSummary({ item, users, chosen }: { item: Case; users: User[]; chose
         <span className="soft end">{shortAge(item.since, Date.now())}</span>
       </span>
       <span className="excerpt" dir="auto">
-        {item.copy?.text || <span className="soft">{item.copy ? 'No text' : 'The copy has expired'}</span>}
+        {quoted(item.copy?.text ?? '') || (
+          <span className="soft">{item.copy ? 'No text' : 'The copy has expired'}</span>
+        )}
       </span>
       <span className="soft small">
         {counted(item.reportCount, 'report')} · {item.reasons.map((reason) => REASON_LABELS[reason]).join(', ')}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Person } from '@/console/parts/Person';
 import { Tag } from '@/console/parts/Tag';
+import { Written } from '@/console/parts/Written';
 import type { CaseFile } from '@/domain/moderation/calls';
 import { type ReportedContent, TARGET_NOUNS } from '@/domain/moderation/target';
 import { fullTime } from '@/lib/format/time';
@@ -40,9 +41,7 @@ export function Evidence({ file: { case: reported, users, author, mediaUrl } }: 
       {copy?.context.map(({ authorId, text }, index) => (
         <blockquote key={index} className="context small">
           <Person id={authorId} among={users} />
-          <p className="written soft" dir="auto">
-            {text}
-          </p>
+          <Written soft text={text} />
         </blockquote>
       ))}
       {copy && (
@@ -51,9 +50,7 @@ export function Evidence({ file: { case: reported, users, author, mediaUrl } }: 
             <Person id={copy.authorId} among={[author.user]} />
             <span className="soft small end">{fullTime(copy.createdAt)}</span>
           </p>
-          <p className="written" dir="auto">
-            {copy.text}
-          </p>
+          <Written text={copy.text} />
           {copy.media && <Attachment media={copy.media} url={mediaUrl} />}
         </blockquote>
       )}

@@ -2,14 +2,19 @@ import type { Page } from '@playwright/test';
 
 import { CONSOLE_URL, FUNCTIONS_URL, PROJECT_ID, SIGN_IN_PROVIDER } from '@/dev/addresses';
 import { DESKTOP } from '@/dev/harness/browser';
+import { addDirectChat, addMessage } from '@/dev/harness/chat';
 import { addChirp } from '@/dev/harness/chirps';
 import { addFollow } from '@/dev/harness/members';
+import { putSampleMedia } from '@/dev/harness/media';
+import { addReport } from '@/dev/harness/moderation';
 import { SAMPLE_MODERATOR } from '@/dev/seed/community';
+import { messageKey } from '@/domain/chat/message';
 import { routes } from '@/domain/routes';
 import { changeStaffRole } from '@/functions/src/moderation/role';
 import { buildConsole } from '@/scripts/support/consoleBundle';
 
 import { expect, expectAccessible, test } from './fixtures';
+import { layoutFaults } from './layoutFaults';
 import { press } from './locators';
 
 // `page` is the console; people's devices come from `open`.
@@ -58,6 +63,24 @@ test('a reported Chirp is hidden on every device, and restored @people @a11y', a
   await expect(page.getByRole('heading', { name: 'Audit log' })).toBeVisible();
   await expect(page.getByText(`hid a Chirp by @${author.handle}`)).toBeVisible();
   await expectAccessible(page);
+});
+
+test('a reported voice message fits the console on a phone and a tablet @people', async ({ page, member, server }) => {
+  const [sender, reader] = await Promise.all([member({ displayName: 'W'.repeat(50) }), member()]);
+  const conversationId = await addDirectChat(server, sender.id, reader.id);
+  const mediaKey = await putSampleMedia(server, sender.id, 'chat', 'voice.m4a');
+  const messageId = await addMessage(server, conversationId, sender.id, { kind: 'voice', mediaKey, durationSec: 4 });
+  const targetId = messageKey({ conversationId, messageId });
+  const caseId = await addReport(server, reader.id, { targetType: 'message', targetId });
+  await expect.poll(async () => (await server.db.doc(`cases/${caseId}`).get()).exists).toBe(true);
+
+  await signInToConsole(page, SAMPLE_MODERATOR.id);
+  await page.getByRole('link', { name: sender.handle }).click();
+  await page.getByText('Show audio').click();
+  for (const width of [320, 768]) {
+    await page.setViewportSize({ width, height: 800 });
+    expect(await layoutFaults(page)).toEqual([]);
+  }
 });
 
 test('staff give a badge and suspend, only while they have the role @people @a11y', async ({

@@ -26,6 +26,7 @@ import { refusalText } from '@/lib/format/refusalText';
 import type { PreparedVideo } from '@/lib/media/prepared';
 import { postReel } from '@/lib/reels/posting';
 import { selectReelsState } from '@/lib/reels/reelsSlice';
+import { selectReel } from '@/lib/store/entities';
 import { useAppDispatch, useAppSelector, useRuntime } from '@/lib/store/hooks';
 import { toast } from '@/lib/store/toastsSlice';
 
@@ -57,6 +58,8 @@ export function ReelComposer({ unfinished }: { unfinished: Reel | null }): React
   const [sent, setSent] = useState<number | null>(null);
   const [failure, setFailure] = useState<string | null>(null);
   const [posted, setPosted] = useState(false);
+  // A Reel that was refused, as past the day's limit, has no upload to retry.
+  const begun = useAppSelector((state) => selectReel(state, id) !== undefined);
   const upload = useRef<AbortController>(null);
   const captionFits = fitsLimit(caption, MAX_CHARS.caption);
 
@@ -118,7 +121,7 @@ export function ReelComposer({ unfinished }: { unfinished: Reel | null }): React
         {failure !== null && <Notice tone="error" message={failure} />}
         {sent === null ? (
           <Button
-            title={failure !== null || unfinished ? 'Retry upload' : 'Post Reel'}
+            title={begun ? 'Retry upload' : 'Post Reel'}
             disabled={!video || !captionFits}
             onPress={() => video && void post(video)}
           />

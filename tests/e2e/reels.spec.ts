@@ -1,9 +1,12 @@
 import type { Page } from '@playwright/test';
+import { startOfMinute } from 'date-fns/startOfMinute';
 
 import { addReel } from '@/dev/harness/reels';
+import { RATE_LIMITS } from '@/domain/limits';
+import { reportPath } from '@/domain/moderation/report';
 
 import { expect, expectAccessible, test } from './fixtures';
-import { button } from './locators';
+import { button, press } from './locators';
 import { pickFromLibrary } from './storySteps';
 
 const current = (page: Page) => page.getByTestId('reel');
@@ -41,11 +44,17 @@ test('check 9: a 75 s video is rejected before any upload', async ({ member, ope
   expect((await server.db.collection('reels').where('authorId', '==', person.id).get()).size).toBe(0);
 });
 
-test('a failed upload is retried with its caption, and then plays on another device @media', async ({
+test('the day’s last Reel fails, is retried, plays on another device, and is reported and deleted @media', async ({
   member,
   open,
+  server,
 }) => {
   const [ada, bea] = await Promise.all([member(), member()]);
+  const uses = Array.from({ length: RATE_LIMITS.reel.max - 1 }, (_, n) => ({
+    itemId: `earlier${n}`,
+    at: startOfMinute(Date.now()).getTime(),
+  }));
+  await server.db.doc(`accounts/${ada.id}/allowances/reel`).set({ uses });
   const page = await open(ada, '/reel/new');
   await pickFromLibrary(page, 'clips/robot.mp4');
   await page.getByLabel('Caption').fill('It waves #robots');
@@ -66,6 +75,27 @@ test('a failed upload is retried with its caption, and then plays on another dev
   const other = await open(bea, page.url());
   await expectOnlyCurrentPlays(other);
   expect(await sourceOf(other)).toContain(`${ada.id}/reel/`);
+
+  const targetId = page.url().split('/').at(-1)!;
+  await press(other, 'More about this Reel');
+  await press(other, 'Report Reel');
+  await other.getByRole('radio', { name: 'Spam' }).click();
+  await press(other, 'Send report');
+  await expect(other.getByText('Report sent')).toBeVisible();
+  const report = await server.db.doc(reportPath(bea.id, { targetType: 'reel', targetId })).get();
+  expect(report.get('reason')).toBe('spam');
+
+  for (const name of ['More about this Reel', 'Delete Reel', 'Delete']) await press(page, name);
+  await expect(page.getByText('Reel deleted')).toBeVisible();
+  await expect(page.getByText('It waves')).toHaveCount(0);
+  expect((await server.db.doc(`reels/${targetId}`).get()).get('status')).toBe('removed');
+
+  // Deleting one gives no room for another.
+  await page.getByRole('link', { name: 'Record a Reel' }).click();
+  await pickFromLibrary(page, 'clips/robot.mp4');
+  await press(page, 'Post Reel');
+  await expect(page.getByText(/10 Reels a day\. You can post again tomorrow at \d\d:\d\d/)).toBeVisible();
+  await expect(button(page, 'Post Reel')).toBeEnabled();
 });
 
 test('keys, the wheel and a swipe turn the pages, up to "caught up" and a rewatch @media', async ({ member, open }) => {

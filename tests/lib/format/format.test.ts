@@ -1,6 +1,8 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time';
 import { compactCount } from '@/lib/format/count';
 import { keptWhole, textDirection } from '@/lib/format/direction';
+import { quoted } from '@/lib/format/quoted';
+import { refusalText } from '@/lib/format/refusalText';
 import { shortAge } from '@/lib/format/time';
 
 test('counts are shortened without being overstated', () => {
@@ -43,4 +45,19 @@ test('a mention or hashtag is isolated only where it runs against its text', () 
   expect(keptWhole('@maya', 'شكرًا @maya')).toBe('\u2068@maya\u2069');
   expect(keptWhole('#طقس', 'Rain again #طقس')).toBe('\u2068#طقس\u2069');
   expect(keptWhole('@maya', 'Thanks @maya')).toBe('@maya');
+});
+
+test('a quoted text changes only where something in it runs against it', () => {
+  expect(quoted('شكرًا @maya #طقس #rain')).toBe('شكرًا \u2068@maya\u2069 #طقس \u2068#rain\u2069');
+  expect(quoted('Thanks @maya #rain')).toBe('Thanks @maya #rain');
+});
+
+test('a limit that ends tomorrow says so, also when rounding up takes it there', () => {
+  const now = new Date(2027, 0, 31, 22, 19).getTime();
+  const textAfter = (ms: number) => refusalText({ code: 'resource-exhausted', message: 'No.', retryAt: now + ms }, now);
+  expect([HOUR_MS, 100.5 * MINUTE_MS, DAY_MS].map(textAfter)).toEqual([
+    'No. You can post again at 23:19.',
+    'No. You can post again tomorrow at 00:00.',
+    'No. You can post again tomorrow at 22:19.',
+  ]);
 });

@@ -1,6 +1,6 @@
-import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, type TextInputProps, View } from 'react-native';
 
 import { UserAvatar } from '@/components/people/UserAvatar';
 import { Button } from '@/components/ui/Button';
@@ -43,6 +43,9 @@ export function ComposeForm({ start, onChange, onPost, children }: ComposeFormPr
   const parent = useController({ control, name: 'replyToId' }).field;
   const count = countGraphemes(field.value);
   const problem = chirpTextProblem(field.value);
+
+  // A browser would put the caret before a draft or hashtag that the form starts with. Once focused, it is let go.
+  const [caret, setCaret] = useState<TextInputProps['selection']>({ start: start.text.length, end: start.text.length });
 
   // The form stays on screen while it slides away, and must then neither post again nor save its draft again.
   const finished = useRef(false);
@@ -90,6 +93,8 @@ export function ComposeForm({ start, onChange, onPost, children }: ComposeFormPr
               placeholder={parent.value ? 'Write your reply' : 'What’s happening?'}
               className="min-h-32 flex-1 px-0 py-[9px] web:outline-none web:[field-sizing:content]"
               value={field.value}
+              selection={caret}
+              onFocus={() => setCaret(undefined)}
               onChangeText={field.onChange}
               onBlur={field.onBlur}
             />

@@ -3,8 +3,10 @@ import type { Page } from '@playwright/test';
 import { bulkLoad } from '@/dev/bench/suite';
 import { addChirp } from '@/dev/harness/chirps';
 import { addEvent, articleToLoad } from '@/dev/harness/events';
+import { chirpToLoad } from '@/dev/harness/feed';
 import { addBlock } from '@/dev/harness/members';
 import { breakStory, publishArticle } from '@/dev/publishers/controls';
+import { COVERAGE_PAGE } from '@/domain/events/coverage';
 import { routes } from '@/domain/routes';
 import { MINUTE_MS } from '@/domain/time';
 import { moderatedChirp } from '@/functions/src/chirps/withdrawal';
@@ -140,6 +142,23 @@ test('a timeline is live, drops what is blocked, hidden or deleted, and pages to
   await server.db.doc('clusters/regatta').update({ title: 'Regatta over' });
   await expect(page.getByRole('heading', { name: 'Regatta over' })).toBeAttached();
   await expect.poll(topOfFirst).toBe(before);
+
+  await test.step('also beyond its newest page', async () => {
+    const cheers = Array.from({ length: COVERAGE_PAGE.chirps + 2 }, (_, i) => `cheer${i}`);
+    const fields = { authorId: writer.id, eventIds: ['regatta'] };
+    await bulkLoad(
+      server.db,
+      cheers.map((id, i) => chirpToLoad({ ...fields, id, text: id, createdAt: Date.now() - (30 + i) * MINUTE_MS })),
+    );
+    const [older, oldest] = cheers.slice(-2);
+    await scrollTo(page, oldest);
+    await expect(moment(page, older)).toBeVisible();
+    await moderatedChirp.hide(server, older);
+    await runCall(server, writer.id, 'deleteChirp', { chirpId: oldest });
+    for (const text of [older, oldest]) await expect(moment(page, text)).toHaveCount(0);
+    await moderatedChirp.restore(server, older);
+    await expect(moment(page, older)).toBeVisible();
+  });
 });
 
 test('the coverage page, followed events and the authors’ sheets are accessible @a11y', async ({ server, open }) => {

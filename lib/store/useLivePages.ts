@@ -28,6 +28,9 @@ function joined<Item extends Posted>(newer: readonly Item[], older: readonly Ite
 export function withNewestPage<Item extends Posted>(held: Recent<Item> | null, page: Page<Item, Item>): Recent<Item> {
   const { cursor: last } = page;
   if (!last || !held?.items[0] || newestFirst(last, held.items[0]) < 0) return page;
+  // Items can also arrive with old dates, as when two events merge. If the page ends in one, more may be behind it.
+  const olderPagesCoverIt = held.cursor !== null && newestFirst(held.cursor, last) < 0;
+  if (!olderPagesCoverIt && !held.items.some(({ id }) => id === last.id)) return page;
   const pushedOut = held.items.filter((item) => newestFirst(last, item) < 0);
   return { ...held, items: joined(page.items, pushedOut) };
 }

@@ -10,6 +10,7 @@ import { setMute } from '@/lib/mutes/mutes';
 import { useAppDispatch } from '@/lib/store/hooks';
 
 import { MUTE_LOOKS } from './looks';
+import { openMuteSheet } from './muteAction';
 import { PeopleToMute } from './PeopleToMute';
 import { SpanField } from './SpanField';
 
@@ -40,6 +41,11 @@ export function NewMuteForm({ onDone }: { onDone(): void }): ReactElement {
     else if (dispatch(setMute(read.target, span))) onDone();
   }
 
+  function choosePerson(userId: string): void {
+    onDone();
+    dispatch(openMuteSheet({ kind: 'person', value: userId }));
+  }
+
   return (
     <View className="gap-4 px-5 pb-2">
       <SegmentedControl<MuteKind> label="What to mute" options={KINDS} value={kind} onChange={setKind} />
@@ -55,7 +61,7 @@ export function NewMuteForm({ onDone }: { onDone(): void }): ReactElement {
         onSubmitEditing={() => kind !== 'person' && submit(kind)}
       />
       {kind === 'person' ? (
-        <PeopleToMute typed={typed} />
+        <PeopleToMute typed={typed} onChoose={choosePerson} />
       ) : (
         <>
           <SpanField value={span} onChange={setSpan} />

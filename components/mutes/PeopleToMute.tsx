@@ -7,11 +7,9 @@ import { RowsSkeleton } from '@/components/ui/Skeleton';
 import { Txt } from '@/components/ui/Txt';
 import { selectViewerId } from '@/lib/account/sessionSlice';
 import { findPeople } from '@/lib/search/findPeople';
-import { useAppDispatch, useAppSelector } from '@/lib/store/hooks';
+import { useAppSelector } from '@/lib/store/hooks';
 import { useDebounced } from '@/lib/store/useDebounced';
 import { useLoad } from '@/lib/store/usePages';
-
-import { openMuteSheet } from './muteAction';
 
 function Remark({ children }: { children: string }): ReactElement {
   return (
@@ -21,24 +19,21 @@ function Remark({ children }: { children: string }): ReactElement {
   );
 }
 
-function Matches({ query }: { query: string }): ReactNode {
-  const dispatch = useAppDispatch();
+function Matches({ query, onChoose }: { query: string; onChoose(userId: string): void }): ReactNode {
   const viewerId = useAppSelector(selectViewerId);
   const { value, error, retry } = useLoad(useMemo(() => findPeople(query), [query]));
   const ids = value?.filter((id) => id !== viewerId);
   if (error) return <LoadFailure message={error} onRetry={retry} />;
   if (!ids) return <RowsSkeleton rows={2} lines={1} />;
   if (ids.length === 0) return <Remark>Nobody found. Check the spelling, or try their handle.</Remark>;
-  return ids.map((id) => (
-    <PersonRow key={id} userId={id} onPress={() => dispatch(openMuteSheet({ kind: 'person', value: id }))} />
-  ));
+  return ids.map((id) => <PersonRow key={id} userId={id} onPress={() => onChoose(id)} />);
 }
 
-export function PeopleToMute({ typed }: { typed: string }): ReactElement {
+export function PeopleToMute({ typed, onChoose }: { typed: string; onChoose(userId: string): void }): ReactElement {
   const query = useDebounced(typed.trim());
   return (
     <View className="-mx-4 min-h-[134px]">
-      {query ? <Matches query={query} /> : <Remark>Type a name, then choose the person.</Remark>}
+      {query ? <Matches query={query} onChoose={onChoose} /> : <Remark>Type a name, then choose the person.</Remark>}
     </View>
   );
 }

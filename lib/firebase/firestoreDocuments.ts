@@ -36,6 +36,9 @@ const WITH_METADATA = { includeMetadataChanges: true };
 /** How often a commit is made again because what it had read changed under it. */
 const MAX_CONFLICTS = 3;
 
+/** Ends a transaction that has only read, for which the SDK would otherwise still send a commit. */
+const NOTHING_TO_WRITE = new Error('There is nothing to write.');
+
 function encode(value: unknown): unknown {
   if (typeof value !== 'object' || value === null) return value;
   if (Array.isArray(value)) return value.map(encode);
@@ -114,10 +117,11 @@ export function createFirestoreDocuments(auth: Auth, timeoutMs = REQUEST_TIMEOUT
   );
 
   async function commit(paths: string[], write: (tx: Transaction) => void): Promise<void> {
+    if (!paths.some(needsFence)) return transact(null, write);
     // The outbox starts from the saved account, which can be before the session is restored.
     await request(() => auth.authStateReady());
     const uid = auth.currentUser?.uid;
-    return uid && paths.some(needsFence) ? fenced(uid, () => transact(fencePath(uid), write)) : transact(null, write);
+    return uid ? fenced(uid, () => transact(fencePath(uid), write)) : transact(null, write);
   }
 
   const documents: Documents = {
@@ -162,7 +166,10 @@ export function createFirestoreDocuments(auth: Auth, timeoutMs = REQUEST_TIMEOUT
     revise: (path, change) =>
       transact(path, (tx, read) => {
         const fields = change(read && toDoc(read));
-        if (fields) tx.set(doc(db, path), encodeFields(fields), { merge: true });
+        if (!fields) throw NOTHING_TO_WRITE;
+        tx.set(doc(db, path), encodeFields(fields), { merge: true });
+      }).catch((error: unknown) => {
+        if (error !== NOTHING_TO_WRITE) throw error;
       }),
 
     update: (fieldsByPath) =>

@@ -251,6 +251,9 @@ describe('a stalled write that lands late', () => {
       await expect(write(false)).rejects.toThrow();
       await write(true);
     }
+    // One with nothing to change sends no commit, so it is not a third.
+    link.plan = ['stalled'];
+    await documents.revise(receipt, () => null);
     expect(await link.landStalled()).toBe(2);
     expect(await Promise.all([settings, receipt].map((path) => world.read(path)))).toMatchObject([
       { like: true },

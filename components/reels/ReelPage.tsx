@@ -39,6 +39,8 @@ interface ReelPageProps {
   ref?: Ref<ReelHandle>;
   reelId: string;
   current: boolean;
+  /** Whether it is the one to play, which during a swipe may not be the current one. */
+  leading: boolean;
   /** Whether its screen is in front. */
   focused: boolean;
   bottomInset: number;
@@ -49,6 +51,7 @@ export const ReelPage = memo(function ReelPage({
   ref,
   reelId,
   current,
+  leading,
   focused,
   bottomInset,
 }: ReelPageProps): ReactElement | null {
@@ -98,7 +101,7 @@ export const ReelPage = memo(function ReelPage({
             uri={videoUrl}
             poster={posterUrl}
             fit={reel.portrait ? 'cover' : 'contain'}
-            playing={current && focused && !paused}
+            playing={leading && focused && !paused}
             muted={muted}
             onFirstFrame={() => setVideo('shown')}
             onError={() => setVideo('broken')}

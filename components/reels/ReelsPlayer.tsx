@@ -80,14 +80,14 @@ export function ReelsPlayer({ pages, linkedId, end, topBar, bottomInset }: Reels
           onTurn={setWanted}
           onTap={togglePause}
           onDoubleTap={like}
-          renderPage={(key, isCurrent) =>
+          renderPage={(key, place) =>
             key === END ? (
-              isCurrent && end
+              place.current && end
             ) : (
               <ReelPage
-                ref={isCurrent ? current : undefined}
+                ref={place.current ? current : undefined}
                 reelId={key}
-                current={isCurrent}
+                {...place}
                 focused={focused}
                 bottomInset={bottomInset}
               />

@@ -105,7 +105,11 @@ export default defineConfig(
   },
   layer('app', ['components', 'lib', 'domain'], [noFirebaseInViews]),
   layer('components', ['lib', 'domain'], [noFirebaseInViews]),
-  layer('components/ui', ['components/ui', 'lib/theme', 'lib/device', 'lib/format'], [noFirebaseInViews]),
+  layer(
+    'components/ui',
+    ['components/ui', 'lib/theme', 'lib/device', 'lib/format', 'domain/text'],
+    [noFirebaseInViews],
+  ),
   layer('lib', ['db', 'domain']),
   layer(
     'lib',

@@ -10,6 +10,8 @@ module.exports = {
   presets: [require('nativewind/preset')],
   // Otherwise a row that was tapped on a touch screen stays lit.
   future: { hoverOnlyWhenSupported: true },
+  // Otherwise every element of a page carries some fifty CSS variables, and restyling it takes far longer.
+  experimental: { optimizeUniversalDefaults: (process.env.NATIVEWIND_OS ?? 'web') === 'web' },
   // NativeWind drops this class's `font-variant-numeric`, so phones get React Native's own property.
   plugins: [({ addUtilities }) => addUtilities({ '.tabular-nums': { '-rn-font-variant': 'tabular-nums' } })],
   theme: {

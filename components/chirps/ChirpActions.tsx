@@ -1,9 +1,9 @@
 import { memo, type ReactElement, type ReactNode, useState } from 'react';
-import { Animated, View } from 'react-native';
+import { Animated } from 'react-native';
 
 import { classes } from '@/components/ui/classes';
+import { Box } from '@/components/ui/elements';
 import { Icon } from '@/components/ui/Icon';
-import { passThrough } from '@/components/ui/passThrough';
 import { Tap, type TapProps } from '@/components/ui/Tap';
 import { Txt } from '@/components/ui/Txt';
 import type { Chirp } from '@/domain/chirps/chirp';
@@ -83,7 +83,7 @@ export const ChirpActions = memo(function ChirpActions({
   const dispatch = useAppDispatch();
   const { id, replyCount } = chirp;
   return (
-    <View className={classes('flex-row justify-between', className)} style={passThrough.self}>
+    <Box className={classes('flex-row justify-between', className)} touchesPass="self">
       <CountedAction
         label={`Reply, ${counted(replyCount, 'reply', 'replies')}`}
         count={replyCount}
@@ -100,6 +100,6 @@ export const ChirpActions = memo(function ChirpActions({
       >
         <Icon name="export-variant" size={ICON_SIZE - 1} color="faint" />
       </Tap>
-    </View>
+    </Box>
   );
 });

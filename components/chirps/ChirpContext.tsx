@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
+import { Box } from '@/components/ui/elements';
 import { Icon, type IconName } from '@/components/ui/Icon';
-import { passThrough } from '@/components/ui/passThrough';
 import { Txt } from '@/components/ui/Txt';
 import { nameOf } from '@/domain/people/user';
 import { selectViewerId } from '@/lib/account/sessionSlice';
@@ -14,12 +13,12 @@ import { useAppSelector } from '@/lib/store/hooks';
 /** The line above a row that says how it got there. Its words start where the row's text does. */
 function ContextLine({ icon, text }: { icon: IconName; text: string }): ReactElement {
   return (
-    <View className="-mb-2 flex-row items-center gap-2 pl-11 pr-4 pt-2.5" style={passThrough.all}>
+    <Box className="-mb-2 flex-row items-center gap-2 pl-11 pr-4 pt-2.5" touchesPass="all">
       <Icon name={icon} size={16} color="faint" />
       <Txt variant="small" weight="strong" color="faint" numberOfLines={1} className="shrink">
         {text}
       </Txt>
-    </View>
+    </Box>
   );
 }
 

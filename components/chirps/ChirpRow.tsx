@@ -2,11 +2,10 @@ import { chirpSubject } from '@/domain/chirps/subject';
 import { selectBlocksLens } from '@/lib/people/lens';
 import { MuteGate } from '@/components/mutes/MuteGate';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { UserAvatar } from '@/components/people/UserAvatar';
 import { classes } from '@/components/ui/classes';
-import { passThrough } from '@/components/ui/passThrough';
+import { Box } from '@/components/ui/elements';
 import type { SheetAction } from '@/components/ui/sheets';
 import { Tap } from '@/components/ui/Tap';
 import type { Chirp } from '@/domain/chirps/chirp';
@@ -47,8 +46,8 @@ function VisibleChirp({
   const queued = useAppSelector((state) => selectQueuedChirp(state, chirp.id));
   const profile = author && routes.profile(author.handle);
   return (
-    <View className="pl-[68px] pr-4" style={passThrough.self}>
-      {inThread === 'ancestor' && <View className="absolute -bottom-2 left-[35px] top-14 w-0.5 rounded-full bg-line" />}
+    <Box className="pl-[68px] pr-4" touchesPass="self">
+      {inThread === 'ancestor' && <Box className="absolute -bottom-2 left-[35px] top-14 w-0.5 rounded-full bg-line" />}
       {/* The name beside it is the same link, so keyboards and screen readers skip this one. */}
       <Tap aria-hidden tabIndex={-1} href={profile} className="absolute left-3.5 top-2.5 rounded-full p-0.5">
         <UserAvatar userId={chirp.authorId} size={40} />
@@ -63,7 +62,7 @@ function VisibleChirp({
         <ChirpActions chirp={chirp} className="-ml-2.5 -mr-3 max-w-[440px]" />
       )}
       {!queued && <ChirpMenuButton chirp={chirp} extras={menuExtras} className="absolute right-1 top-0" />}
-    </View>
+    </Box>
   );
 }
 
@@ -82,7 +81,7 @@ export const ChirpRow = memo(function ChirpRow({
   const reposterId = chirp.id === chirpId ? repostedById : listedAuthorId;
   const joined = looks.inThread === 'ancestor';
   return (
-    <View
+    <Box
       role="article"
       testID={testID}
       className={classes('web:hover:bg-white/[0.03]', !joined && 'border-b border-line')}
@@ -100,11 +99,11 @@ export const ChirpRow = memo(function ChirpRow({
           <VisibleChirp chirp={chirp} {...looks} />
         </MuteGate>
       ) : (
-        <View className={classes('px-4 pt-4', !joined && 'pb-4')} style={passThrough.all}>
+        <Box className={classes('px-4 pt-4', !joined && 'pb-4')} touchesPass="all">
           <ChirpPlaceholder chirp={chirp} />
-          {joined && <View className="-mb-2 ml-[19px] mt-1 h-4 w-0.5 rounded-full bg-line" />}
-        </View>
+          {joined && <Box className="-mb-2 ml-[19px] mt-1 h-4 w-0.5 rounded-full bg-line" />}
+        </Box>
       )}
-    </View>
+    </Box>
   );
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { NewsPicture } from '@/components/news/NewsPicture';
+import { Box } from '@/components/ui/elements';
 import { Txt } from '@/components/ui/Txt';
 import type { NewsRef } from '@/domain/news/news';
 
@@ -10,14 +10,14 @@ export function LinkCardContent({ newsRef: { title, domain, imageUrl } }: { news
   return (
     <>
       <NewsPicture url={imageUrl} className="min-h-[76px] w-[76px] self-stretch" />
-      <View className="flex-1 justify-center gap-0.5 px-3 py-2.5">
+      <Box className="flex-1 justify-center gap-0.5 px-3 py-2.5">
         <Txt variant="meta" color="soft" numberOfLines={1}>
           {domain}
         </Txt>
         <Txt variant="row" weight="strong" directionOf={title} numberOfLines={3}>
           {title}
         </Txt>
-      </View>
+      </Box>
     </>
   );
 }

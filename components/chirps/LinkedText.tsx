@@ -1,10 +1,9 @@
 import { type ReactElement, useMemo } from 'react';
-import { Text } from 'react-native';
 
+import { Words } from '@/components/ui/elements';
 import { Txt, type TxtProps } from '@/components/ui/Txt';
 import { routes } from '@/domain/routes';
 import { spansOf, type TextSpan } from '@/domain/text/spans';
-import { linkProps } from '@/lib/device/linkProps';
 import { keptWhole } from '@/lib/format/direction';
 
 interface LinkedTextProps extends Omit<TxtProps, 'children'> {
@@ -26,9 +25,9 @@ export function LinkedText({ text, ...props }: LinkedTextProps): ReactElement {
         span.kind === 'plain' ? (
           span.text
         ) : (
-          <Text key={span.start} className={look} {...linkProps(hrefOf(span))}>
+          <Words key={span.start} className={look} href={hrefOf(span)}>
             {keptWhole(span.text, text)}
-          </Text>
+          </Words>
         ),
       ),
     [look, text],

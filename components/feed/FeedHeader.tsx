@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { RefreshButton } from '@/components/shell/RefreshButton';
+import { Box } from '@/components/ui/elements';
 import { IconButton } from '@/components/ui/IconButton';
 import { PageHeader } from '@/components/ui/PageHeader';
 import { Txt } from '@/components/ui/Txt';
@@ -19,7 +19,7 @@ export function FeedHeader({ pages, phone }: { pages: FeedPages; phone: boolean 
     );
   }
   return (
-    <View className="min-h-14 flex-row items-center pl-4 pr-2">
+    <Box className="min-h-14 flex-row items-center pl-4 pr-2">
       <WrenMark size={34} />
       <Txt
         variant="title"
@@ -34,6 +34,6 @@ export function FeedHeader({ pages, phone }: { pages: FeedPages; phone: boolean 
       <RefreshButton pages={pages} />
       <IconButton icon="map-marker-radius-outline" label="Local" href={routes.local} />
       <IconButton icon="magnify" label="Search" size={24} href={routes.search()} />
-    </View>
+    </Box>
   );
 }

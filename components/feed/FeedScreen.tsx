@@ -1,9 +1,9 @@
 import { type ReactElement, useMemo, useState } from 'react';
-import { View } from 'react-native';
 
 import { SuggestedPeople } from '@/components/people/SuggestedPeople';
 import { StoryRings } from '@/components/stories/StoryRings';
 import { Button } from '@/components/ui/Button';
+import { Box } from '@/components/ui/elements';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Page } from '@/components/ui/Page';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -47,7 +47,7 @@ export function FeedScreen(): ReactElement {
 
   const top = useMemo(
     () => (
-      <View className="border-b border-line">
+      <Box className="border-b border-line">
         <StoryRings />
         <SegmentedControl<FeedSection>
           label="Feed"
@@ -57,7 +57,7 @@ export function FeedScreen(): ReactElement {
           className="mx-4 mb-2.5 mt-2"
         />
         {suggesting && <SuggestedPeople />}
-      </View>
+      </Box>
     ),
     [section, suggesting],
   );

@@ -2,8 +2,8 @@ import type { AppDispatch } from '@/lib/store/store';
 import { useRetoldStory } from '@/lib/mutes/useRetoldStory';
 import { muteAction } from '@/components/mutes/muteAction';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
 
+import { Box } from '@/components/ui/elements';
 import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
 import { openMenu, type SheetAction } from '@/components/ui/sheets';
@@ -50,19 +50,19 @@ export const NewsCard = memo(function NewsCard({
   if (!cluster) return null;
   const [topic] = cluster.topics;
   return (
-    <View role="article" testID={testID} className="border-b border-line">
+    <Box role="article" testID={testID} className="border-b border-line">
       <Tap href={routes.news(clusterId)} feel={null} className="flex-row gap-3 px-4 py-3 web:hover:bg-white/[0.03]">
         <IconTile size={40} {...(topic ? TOPIC_LOOK[topic] : NO_TOPIC)} />
-        <View className="flex-1 gap-1.5">
+        <Box className="flex-1 gap-1.5">
           <SourceLine domain={cluster.domain} time={cluster.latestAt} />
-          <View className="flex-row gap-3">
+          <Box className="flex-row gap-3">
             <Txt variant="control" directionOf={cluster.title} numberOfLines={5} className="flex-1">
               {cluster.title}
             </Txt>
             <NewsPicture url={cluster.imageUrl} className="mt-1 h-[72px] w-24 rounded-xl" />
-          </View>
+          </Box>
           <NewsFacts cluster={cluster} note={note} />
-        </View>
+        </Box>
       </Tap>
       <IconButton
         icon="dots-horizontal"
@@ -72,6 +72,6 @@ export const NewsCard = memo(function NewsCard({
         className="absolute right-1 top-0"
         onPress={() => openNewsMenu(dispatch, cluster, menuExtras)}
       />
-    </View>
+    </Box>
   );
 });

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
 
+import { Box } from '@/components/ui/elements';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Txt, type TxtProps } from '@/components/ui/Txt';
 import { type Badge, BADGE_LABELS, nameOf } from '@/domain/people/user';
@@ -45,11 +45,11 @@ export const UserName = memo(function UserName({
 
   const { icon, color } = BADGE_LOOK[user.badge];
   return (
-    <View className="shrink flex-row items-center gap-1">
+    <Box className="shrink flex-row items-center gap-1">
       {name}
-      <View accessible role="img" aria-label={BADGE_LABELS[user.badge]}>
+      <Box accessible role="img" aria-label={BADGE_LABELS[user.badge]}>
         <Icon name={icon} color={color} size={size} />
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 });

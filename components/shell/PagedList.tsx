@@ -51,7 +51,8 @@ export function PagedList<Item>({
   }, [activity, hasItems]);
 
   const waitingOrEmpty = activity === 'loading' || hasMore ? skeleton : empty;
-  const footer = hasMore ? !error && <Spinner label="Loading more" /> : end;
+  // A spinner costs a browser work in every frame of a scroll, even out of sight.
+  const footer = hasMore ? activity === 'paging' && <Spinner label="Loading more" /> : end;
   return (
     <View className="flex-1">
       {hasItems && <OfflineBanner />}

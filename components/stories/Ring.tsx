@@ -1,9 +1,10 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { UserAvatar } from '@/components/people/UserAvatar';
 import { classes } from '@/components/ui/classes';
+import { Box } from '@/components/ui/elements';
 import { Tap } from '@/components/ui/Tap';
 import { Txt } from '@/components/ui/Txt';
 import type { RingState } from '@/domain/stories/rings';
@@ -21,7 +22,7 @@ interface RingProps {
 export function Ring({ userId, state, name, label, href }: RingProps): ReactElement {
   return (
     <Tap href={href} label={label} className="w-20 items-center gap-1 rounded-2xl pt-1">
-      <View
+      <Box
         className={classes(
           'h-16 w-16 items-center justify-center overflow-hidden rounded-full',
           state === 'seen' && 'border border-white/30',
@@ -35,10 +36,10 @@ export function Ring({ userId, state, name, label, href }: RingProps): ReactElem
             style={StyleSheet.absoluteFill}
           />
         )}
-        <View className="rounded-full bg-page p-[3px]">
+        <Box className="rounded-full bg-page p-[3px]">
           <UserAvatar userId={userId} size={state === 'none' ? 58 : 52} />
-        </View>
-      </View>
+        </Box>
+      </Box>
       <Txt
         variant="meta"
         color={state === 'unseen' ? 'ink' : 'soft'}

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
 
+import { Box } from '@/components/ui/elements';
 import { Icon } from '@/components/ui/Icon';
 import { Tap } from '@/components/ui/Tap';
 import { routes } from '@/domain/routes';
@@ -19,7 +19,7 @@ function OwnRing(): ReactElement {
   const empty = useRingState(uid) === 'none';
   const opens = empty ? ADD : { label: 'View your Story', href: routes.stories(uid) };
   return (
-    <View className="pl-2 pr-1">
+    <Box className="pl-2 pr-1">
       <Ring userId={uid} state={empty ? 'none' : 'unseen'} name="Your Story" {...opens} />
       {/* With no Story the ring itself adds one, and keyboards and screen readers need no second stop. */}
       <Tap
@@ -28,11 +28,11 @@ function OwnRing(): ReactElement {
         tabIndex={empty ? -1 : 0}
         className="absolute right-0 top-10 h-11 w-11 rounded-full pl-2.5 pt-1"
       >
-        <View className="h-6 w-6 items-center justify-center rounded-full border-2 border-page bg-accent">
+        <Box className="h-6 w-6 items-center justify-center rounded-full border-2 border-page bg-accent">
           <Icon name="plus" size={16} color="page" />
-        </View>
+        </Box>
       </Tap>
-    </View>
+    </Box>
   );
 }
 
@@ -53,7 +53,7 @@ function FollowedRing({ authorId }: { authorId: string }): ReactElement {
 /** The row at the top of the Feed. Its height is fixed, so nothing moves when the rings arrive after launch. */
 export const StoryRings = memo(function StoryRings(): ReactElement {
   return (
-    <View role="navigation" aria-label="Stories" className="h-[92px]">
+    <Box role="navigation" aria-label="Stories" className="h-[92px]">
       <FlashList
         horizontal
         data={useRingOrder()}
@@ -64,6 +64,6 @@ export const StoryRings = memo(function StoryRings(): ReactElement {
         // Otherwise the row would scroll after a ring that moves to the back once it is seen.
         maintainVisibleContentPosition={{ disabled: true }}
       />
-    </View>
+    </Box>
   );
 });

@@ -1,9 +1,9 @@
-import { Image } from 'expo-image';
-import type { ReactElement } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { type ReactElement, useState } from 'react';
+import { Platform } from 'react-native';
 
 import { type ColorName, tint } from '@/lib/theme/tokens';
 
+import { Box, FillImage } from './elements';
 import { Txt } from './Txt';
 
 const TINTS: readonly ColorName[] = ['link', 'violet', 'orange', 'mint', 'alert'];
@@ -26,9 +26,10 @@ function asDecoration(letters: string): object {
 
 /** Decorative: a name always stands beside it. The initials show until the photo has loaded, or if it never does. */
 export function Avatar({ name, uri, size = 40 }: { name: string; uri?: string | null; size?: number }): ReactElement {
+  const [failedUri, setFailedUri] = useState<string>();
   const color = tintOf(name);
   return (
-    <View
+    <Box
       aria-hidden
       className="items-center justify-center overflow-hidden rounded-full"
       style={{ width: size, height: size, backgroundColor: tint(color, 0.16) }}
@@ -41,9 +42,7 @@ export function Avatar({ name, uri, size = 40 }: { name: string; uri?: string | 
         style={{ fontSize: size * 0.36, lineHeight: size * 0.5 }}
         {...asDecoration(initialsOf(name))}
       />
-      {uri ? (
-        <Image alt="" accessibilityLabel="" source={uri} recyclingKey={uri} style={StyleSheet.absoluteFill} />
-      ) : null}
-    </View>
+      {uri && uri !== failedUri ? <FillImage uri={uri} onError={() => setFailedUri(uri)} /> : null}
+    </Box>
   );
 }

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 
 import { colors } from '@/lib/theme/tokens';
 
 import { classes } from './classes';
+import { Box } from './elements';
 import { Icon, type IconName } from './Icon';
 import { Tap, type TapProps } from './Tap';
 import { Txt } from './Txt';
@@ -43,7 +44,7 @@ export function Button({
       className={classes('min-h-11 justify-center rounded-full', className)}
       {...props}
     >
-      <View
+      <Box
         className={classes(
           'flex-row items-center justify-center gap-2 rounded-full border',
           small ? 'min-h-9 px-4' : 'min-h-[50px] px-5',
@@ -58,7 +59,7 @@ export function Button({
         <Txt variant={small ? 'row' : 'control'} weight="strong" color={color} className="shrink text-center">
           {title}
         </Txt>
-      </View>
+      </Box>
     </Tap>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { classes } from './classes';
+import { Box } from './elements';
 import { Icon, type IconName } from './Icon';
 import { Tap, type TapProps } from './Tap';
 import { Txt } from './Txt';
@@ -21,7 +21,7 @@ export function Chip({ title, icon, selected, ...props }: ChipProps): ReactEleme
       className="min-h-11 max-w-full justify-center rounded-full"
       {...props}
     >
-      <View
+      <Box
         className={classes(
           'min-h-9 flex-row items-center gap-1.5 rounded-full border px-3.5',
           selected ? 'border-accent bg-accent' : 'border-white/15 bg-white/[0.07]',
@@ -31,7 +31,7 @@ export function Chip({ title, icon, selected, ...props }: ChipProps): ReactEleme
         <Txt variant="row" weight="strong" color={selected ? 'page' : 'ink'} numberOfLines={1} className="shrink">
           {title}
         </Txt>
-      </View>
+      </Box>
     </Tap>
   );
 }

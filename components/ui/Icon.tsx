@@ -1,12 +1,11 @@
-import {
-  MaterialDesignIcons,
-  type MaterialDesignIconsIconName,
-} from '@react-native-vector-icons/material-design-icons';
 import { memo, type ReactElement } from 'react';
 
+import type { IconName } from '@/lib/theme/iconName';
 import { type ColorName, colors } from '@/lib/theme/tokens';
 
-export type IconName = MaterialDesignIconsIconName;
+import { Glyph } from './elements';
+
+export type { IconName };
 
 interface IconProps {
   name: IconName;
@@ -14,15 +13,7 @@ interface IconProps {
   color?: ColorName;
 }
 
-/** Always decorative: the control around it carries the label. Its box is fixed, so nothing moves when the font arrives. */
+/** Always decorative: the control around it carries the label. */
 export const Icon = memo(function Icon({ name, size = 22, color = 'ink' }: IconProps): ReactElement {
-  return (
-    <MaterialDesignIcons
-      aria-hidden
-      name={name}
-      size={size}
-      color={colors[color]}
-      style={{ width: size, height: size, lineHeight: size }}
-    />
-  );
+  return <Glyph name={name} size={size} color={colors[color]} />;
 });

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import type { ColorName } from '@/lib/theme/tokens';
 
 import { classes } from './classes';
+import { Box } from './elements';
 import { Glass } from './Glass';
 import { Icon, type IconName } from './Icon';
 import { Tap, type TapProps } from './Tap';
@@ -31,7 +31,7 @@ export function IconButton({
   className,
   ...props
 }: IconButtonProps): ReactElement {
-  const Surface = look === 'glass' ? Glass : View;
+  const Surface = look === 'glass' ? Glass : Box;
   return (
     <Tap
       className={classes(

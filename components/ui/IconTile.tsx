@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { type ColorName, tint } from '@/lib/theme/tokens';
 
+import { Box } from './elements';
 import { Icon, type IconName } from './Icon';
 
 export function IconTile({
@@ -15,11 +15,11 @@ export function IconTile({
   size?: number;
 }): ReactElement {
   return (
-    <View
+    <Box
       className="items-center justify-center"
       style={{ width: size, height: size, borderRadius: size / 3, backgroundColor: tint(color, 0.15) }}
     >
       <Icon name={icon} color={color} size={Math.round(size * 0.55)} />
-    </View>
+    </Box>
   );
 }

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { type ColorName, tint } from '@/lib/theme/tokens';
 
+import { Box } from './elements';
 import { Icon, type IconName } from './Icon';
 import { Txt } from './Txt';
 
@@ -17,7 +17,7 @@ interface PillProps {
 export function Pill({ title, color = 'soft', icon, solid }: PillProps): ReactElement {
   const ink = solid ? 'page' : color;
   return (
-    <View
+    <Box
       className="max-w-full flex-row items-center gap-1 self-start rounded-full border px-2 py-0.5"
       style={{ backgroundColor: tint(solid ? color : 'page', 1), borderColor: tint(color, 0.4) }}
     >
@@ -25,6 +25,6 @@ export function Pill({ title, color = 'soft', icon, solid }: PillProps): ReactEl
       <Txt variant="badge" color={ink} numberOfLines={1} className="shrink uppercase tracking-[0.6px]">
         {title}
       </Txt>
-    </View>
+    </Box>
   );
 }

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { Text, type TextProps, type TextStyle } from 'react-native';
 
 import { textDirection } from '@/lib/format/direction';
 import type { ColorName } from '@/lib/theme/tokens';
 
 import { classes } from './classes';
+import { Words } from './elements';
+import type { WordsProps } from './elements/props';
 
 /** How far a phone's large-text setting enlarges type. */
 export const MAX_TEXT_SCALE = 2;
@@ -43,12 +44,7 @@ const COLORS: Record<string, string> = {
   white: 'text-white',
 } satisfies Partial<Record<ColorName, string>>;
 
-const DIRECTIONS = {
-  ltr: { writingDirection: 'ltr', textAlign: 'left' },
-  rtl: { writingDirection: 'rtl', textAlign: 'right' },
-} satisfies Record<string, TextStyle>;
-
-export interface TxtProps extends TextProps {
+export interface TxtProps extends Omit<WordsProps, 'direction'> {
   variant?: keyof typeof VARIANTS;
   weight?: keyof typeof WEIGHTS;
   color?: ColorName;
@@ -62,15 +58,14 @@ export function Txt({
   color = 'ink',
   directionOf,
   className,
-  style,
   ...props
 }: TxtProps): ReactElement {
   const [size, usualWeight] = VARIANTS[variant];
   return (
-    <Text
+    <Words
       maxFontSizeMultiplier={MAX_TEXT_SCALE}
       className={classes(size, WEIGHTS[weight ?? usualWeight], COLORS[color], className)}
-      style={directionOf === undefined ? style : [DIRECTIONS[textDirection(directionOf)], style]}
+      direction={directionOf === undefined ? undefined : textDirection(directionOf)}
       {...props}
     />
   );

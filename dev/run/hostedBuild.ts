@@ -9,7 +9,7 @@ import staticGzip from 'express-static-gzip';
 export function hostedBuild(folder: string): Express {
   for (const name of readdirSync(folder, { recursive: true, encoding: 'utf8' })) {
     const file = path.join(folder, name);
-    if (/\.(js|css|ttf|wasm)$/.test(name)) writeFileSync(`${file}.gz`, gzipSync(readFileSync(file)));
+    if (/\.(js|css|wasm)$/.test(name)) writeFileSync(`${file}.gz`, gzipSync(readFileSync(file)));
   }
   const lifetimeOf = (file: string): string => (/[0-9a-f]{32}/.test(file) ? 'max-age=31536000, immutable' : 'no-cache');
   return express()

@@ -1,10 +1,9 @@
-import type { MaterialDesignIconsIconName } from '@react-native-vector-icons/material-design-icons';
-
 import type { Topic } from '@/domain/topics';
 
+import type { IconName } from './iconName';
 import type { ColorName } from './tokens';
 
-export const TOPIC_LOOK: Record<Topic, { icon: MaterialDesignIconsIconName; color: ColorName }> = {
+export const TOPIC_LOOK: Record<Topic, { icon: IconName; color: ColorName }> = {
   politics: { icon: 'bank-outline', color: 'violet' },
   technology: { icon: 'laptop', color: 'link' },
   sports: { icon: 'soccer', color: 'good' },

@@ -16,8 +16,8 @@ export async function exportWeb(project: string, output: string, { signal, env }
   });
   await generateSW({
     globDirectory: output,
-    globPatterns: ['**/*.{html,js,css,wasm,ttf,svg}'],
-    // Expo puts libraries' fonts under assets/node_modules, which would be left out by default.
+    globPatterns: ['**/*.{html,js,css,wasm,woff2,svg}'],
+    // Expo puts SQLite's WebAssembly under assets/node_modules, which would be left out by default.
     globIgnores: [],
     dontCacheBustURLsMatching: /[0-9a-f]{32}/,
     maximumFileSizeToCacheInBytes: 8 * 2 ** 20,

@@ -1,9 +1,10 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 
 import { type FeedRow, type FeedSection, withoutRepeats } from '@/domain/feed/row';
 import { selectOwnNewChirpIds } from '@/lib/chirps/selectors';
 import { useAppDispatch, useAppSelector } from '@/lib/store/hooks';
+import type { RootState } from '@/lib/store/store';
 
 import { selectListedRows } from './rows';
 import { restoreSavedList } from './savedFeed';
@@ -55,7 +56,8 @@ export function useFeed(section: FeedSection): Feed {
 
   const loaded = useMemo(() => pages.items.flatMap(({ rows }) => rows), [pages.items]);
   const all = useMemo(() => withoutRepeats([...own, ...(earlier ?? []), ...loaded]), [earlier, loaded, own]);
-  const rows = useAppSelector((state) => selectListedRows(state, all), shallowEqual);
+  const selectRows = useCallback((state: RootState) => selectListedRows(state, all), [all]);
+  const rows = useAppSelector(selectRows, shallowEqual);
 
   useEffect(() => void dispatch(restoreSavedList(section)), [dispatch, section]);
   // Once the whole list has come, a saved row that it lacks is out of date, such as one by someone since unfollowed.

@@ -43,7 +43,7 @@ export function ChatList({ openId, onChoose }: { openId?: string; onChoose?(chat
         items={chatIds}
         extraData={openId}
         // The list is live, so there is nothing to pull for.
-        refreshControl={undefined}
+        pull={null}
         maintainVisibleContentPosition={UNANCHORED}
         keyExtractor={(chatId) => chatId}
         renderItem={({ item }) => <ChatRow chatId={item} selected={item === openId} onChoose={onChoose} />}

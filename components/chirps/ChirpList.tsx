@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { PagedList } from '@/components/shell/PagedList';
 import type { Pages } from '@/lib/store/usePages';
 
-import { ChirpRow } from './ChirpRow';
+import { CHIRP_ROW_HEIGHT, ChirpRow } from './ChirpRow';
 
 interface ChirpListProps {
   pages: Pages<string>;
@@ -20,6 +20,7 @@ export function ChirpList({ ids, header, ...list }: ChirpListProps): ReactElemen
     <PagedList
       items={ids}
       renderItem={renderRow}
+      rowHeight={CHIRP_ROW_HEIGHT}
       keyExtractor={keyOf}
       ListHeaderComponent={header}
       // Rows only arrive above when the viewer posts or refreshes, and then they want to see them.

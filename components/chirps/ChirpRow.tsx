@@ -24,6 +24,9 @@ import { ChirpMenuButton } from './ChirpMenuButton';
 import { ChirpPlaceholder } from './ChirpPlaceholder';
 import { DeliveryState } from './DeliveryState';
 
+/** A typical row's, in points. */
+export const CHIRP_ROW_HEIGHT = 160;
+
 interface ChirpRowProps {
   /** A Chirp's id, also while it is in the outbox, or a repost's. */
   chirpId: string;

@@ -1,7 +1,6 @@
 import { chirpSubject } from '@/domain/chirps/subject';
 import { selectBlocksLens } from '@/lib/people/lens';
 import { MuteGate } from '@/components/mutes/MuteGate';
-import type { FlashListRef } from '@shopify/flash-list';
 import { useIsFocused } from 'expo-router';
 import { type ReactElement, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
@@ -10,6 +9,7 @@ import { LoadFailure } from '@/components/shell/LoadFailure';
 import { PagedList } from '@/components/shell/PagedList';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import type { ListHandle } from '@/components/ui/list/props';
 import { Page } from '@/components/ui/Page';
 import { PageHeader } from '@/components/ui/PageHeader';
 import { RowsSkeleton } from '@/components/ui/Skeleton';
@@ -38,7 +38,7 @@ function Thread({ chirp }: { chirp: Chirp }): ReactElement {
   const open = useAppSelector((state) => selectIsListedChirp(state, chirp.id, selectBlocksLens(state)));
   const inFront = useIsFocused();
 
-  const list = useRef<FlashListRef<string>>(null);
+  const list = useRef<ListHandle>(null);
   const [sentId, setSentId] = useState('');
   const reveal = useEffectEvent((id: string) => {
     if (ids.includes(id)) void list.current?.scrollToIndex({ index: ids.indexOf(id), viewPosition: 0.5 });

@@ -1,8 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 
+import { Box } from '@/components/ui/elements';
 import { Icon, type IconName } from '@/components/ui/Icon';
-import { passThrough } from '@/components/ui/passThrough';
 import { Txt } from '@/components/ui/Txt';
 import type { Chirp } from '@/domain/chirps/chirp';
 import { distinct } from '@/domain/collections';
@@ -24,12 +23,12 @@ const STAGE_LOOKS: Record<ReportStage, { title: string; icon: IconName; color: C
 
 function Footnote({ icon, color = 'faint', text }: { icon: IconName; color?: ColorName; text: string }): ReactElement {
   return (
-    <View className="mt-2 flex-row items-center gap-1.5" style={passThrough.all}>
+    <Box className="mt-2 flex-row items-center gap-1.5" touchesPass="all">
       <Icon name={icon} size={15} color={color} />
       <Txt variant="small" color={color} className="shrink">
         {text}
       </Txt>
-    </View>
+    </Box>
   );
 }
 
@@ -61,12 +60,12 @@ export function CommunityReport({ report, note, inert, children }: CommunityRepo
   const { title, icon, color, ink } = STAGE_LOOKS[stage];
   return (
     <>
-      <View className="mb-1 mt-0.5 flex-row items-center gap-1" style={passThrough.all}>
+      <Box className="mb-1 mt-0.5 flex-row items-center gap-1" touchesPass="all">
         <Icon name={icon} size={15} color={color} />
         <Txt variant="small" weight="strong" color={color} className="shrink">
           {distinct([title, report.place?.city, note]).join(' · ')}
         </Txt>
-      </View>
+      </Box>
       {children(ink)}
       {waitedToBePosted(report) && <WrittenEarlier report={report} />}
       {stage === 'stale' && <Footnote icon="history" text="Unconfirmed, and may be out of date" />}

@@ -1,8 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 
+import { Box } from '@/components/ui/elements';
 import { Icon } from '@/components/ui/Icon';
-import { passThrough } from '@/components/ui/passThrough';
 import { Txt } from '@/components/ui/Txt';
 import { selectIsQueued } from '@/lib/events/amendments';
 import { shortAge } from '@/lib/format/time';
@@ -20,12 +19,12 @@ export function CorrectionNote({ chirpId, at, children }: CorrectionNoteProps): 
   const queued = useAppSelector((state) => selectIsQueued(state, 'correction', chirpId));
   const when = useNow((now) => (queued ? 'not sent yet' : shortAge(at, now)));
   return (
-    <View
+    <Box
       testID="correction"
       className="mt-2.5 gap-1 rounded-xl border border-violet/30 bg-violet/10 px-3 py-2.5"
-      style={passThrough.self}
+      touchesPass="self"
     >
-      <View className="flex-row flex-wrap items-center gap-x-1" style={passThrough.all}>
+      <Box className="flex-row flex-wrap items-center gap-x-1" touchesPass="all">
         <Icon name="pencil" size={14} color="violet" />
         <Txt variant="small" weight="strong" color="violet">
           Correction
@@ -33,8 +32,8 @@ export function CorrectionNote({ chirpId, at, children }: CorrectionNoteProps): 
         <Txt variant="small" color="soft">
           {`· ${when}`}
         </Txt>
-      </View>
+      </Box>
       {children}
-    </View>
+    </Box>
   );
 }

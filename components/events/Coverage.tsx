@@ -100,7 +100,7 @@ export function Coverage({ event }: { event: NewsCluster }): ReactElement {
       skeleton={<RowsSkeleton rows={6} />}
       empty={EMPTY[filter]}
       end={filter === 'all' ? BEGINNING : undefined}
-      onScroll={({ nativeEvent }) => setPastHeader(nativeEvent.contentOffset.y > headerHeight.current)}
+      onScrolledTo={(offset) => setPastHeader(offset > headerHeight.current)}
       // Holding the rows in place while the story is being read would scroll it away at each arrival.
       maintainVisibleContentPosition={{ disabled: !pastHeader }}
       ListHeaderComponent={

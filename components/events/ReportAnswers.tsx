@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { classes } from '@/components/ui/classes';
+import { Box } from '@/components/ui/elements';
 import { Icon, type IconName } from '@/components/ui/Icon';
-import { passThrough } from '@/components/ui/passThrough';
 import { Tap, type TapProps } from '@/components/ui/Tap';
 import { Txt } from '@/components/ui/Txt';
 import type { Chirp } from '@/domain/chirps/chirp';
@@ -34,7 +33,7 @@ interface AnswerProps extends TapProps {
 function Answer({ title, icon, count = 0, fill, ...props }: AnswerProps): ReactElement {
   return (
     <Tap className="min-h-11 max-w-full justify-center rounded-full" {...props}>
-      <View
+      <Box
         className={classes(
           'min-h-8 flex-row items-center gap-1.5 rounded-full border px-2.5',
           fill ?? 'border-line bg-card',
@@ -49,7 +48,7 @@ function Answer({ title, icon, count = 0, fill, ...props }: AnswerProps): ReactE
             {compactCount(count)}
           </Txt>
         )}
-      </View>
+      </Box>
     </Tap>
   );
 }
@@ -85,20 +84,20 @@ export function ReportAnswers({ report, inert }: { report: Chirp; inert: boolean
   if (!mayVote && !mayResolve && !summary) return null;
 
   return (
-    <View className="mt-1 flex-row flex-wrap items-center gap-x-2" style={passThrough.self}>
+    <Box className="mt-1 flex-row flex-wrap items-center gap-x-2" touchesPass="self">
       {mayVote && <VoteAnswer chirpId={report.id} vote="confirm" count={confirms} />}
       {mayVote && <VoteAnswer chirpId={report.id} vote="dispute" count={disputes} />}
       {mayResolve && (
         <Answer title="Mark resolved" icon="check" onPress={() => void askToResolve(dispatch, report.id)} />
       )}
       {summary ? (
-        <View className="max-w-full flex-row items-center gap-1.5 py-1" style={passThrough.all}>
+        <Box className="max-w-full flex-row items-center gap-1.5 py-1" touchesPass="all">
           <Icon name="account-multiple-outline" size={15} color="soft" />
           <Txt variant="small" color="soft" className="shrink">
             {summary}
           </Txt>
-        </View>
+        </Box>
       ) : null}
-    </View>
+    </Box>
   );
 }

@@ -1,11 +1,12 @@
-import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
 import { useIsFocused, useScrollToTop } from 'expo-router';
 import { type ReactElement, useCallback, useEffect, useRef } from 'react';
 import { type LayoutChangeEvent, View } from 'react-native';
 
+import { CHIRP_ROW_HEIGHT } from '@/components/chirps/ChirpRow';
 import { BreakingBanner } from '@/components/news/BreakingBanner';
 import { OfflineBanner } from '@/components/shell/OfflineBanner';
 import { PagedList } from '@/components/shell/PagedList';
+import type { ListHandle, RenderItem } from '@/components/ui/list/props';
 import { Txt } from '@/components/ui/Txt';
 import { type FeedRow, rowKey } from '@/domain/feed/row';
 import type { Feed } from '@/lib/feed/useFeed';
@@ -18,7 +19,7 @@ import { NewItemsPill } from './NewItemsPill';
 /** Someone who has scrolled this many points is reading, and what they look at must stay where it is. */
 const READING_FROM = 120;
 
-const renderRow: ListRenderItem<FeedRow> = ({ item }) => <FeedItem row={item} />;
+const renderRow: RenderItem<FeedRow> = ({ item }) => <FeedItem row={item} />;
 const kindOf = ({ kind }: FeedRow): string => kind;
 
 const END = (
@@ -38,7 +39,7 @@ export function FeedList({ feed, top, empty }: FeedListProps): ReactElement {
   const { edition } = feed;
   const online = useAppSelector(selectIsOnline);
   const focused = useIsFocused();
-  const list = useRef<FlashListRef<FeedRow>>(null);
+  const list = useRef<ListHandle>(null);
   const place = useRef({ edition, offset: 0, bannerHeight: 0 });
   useScrollToTop(list);
 
@@ -75,12 +76,13 @@ export function FeedList({ feed, top, empty }: FeedListProps): ReactElement {
           keyExtractor={keyOf}
           getItemType={kindOf}
           renderItem={renderRow}
+          rowHeight={CHIRP_ROW_HEIGHT}
           ListHeaderComponent={top}
           empty={empty}
           end={END}
-          onScroll={({ nativeEvent: { contentOffset } }) => {
-            place.current.offset = contentOffset.y;
-            if (contentOffset.y > READING_FROM) feed.holdPlace();
+          onScrolledTo={(offset) => {
+            place.current.offset = offset;
+            if (offset > READING_FROM) feed.holdPlace();
           }}
         />
       </View>

@@ -54,7 +54,7 @@ export function NotificationsScreen(): ReactElement {
           <EntryGroupRow group={item} isNew={item.entries.some(({ id }) => newIds.has(id))} onOpen={onOpen} />
         )}
         maintainVisibleContentPosition={FOLLOW_THE_TOP}
-        ListHeaderComponent={PushInvitation}
+        ListHeaderComponent={<PushInvitation />}
         empty={EMPTY}
       />
     </Page>

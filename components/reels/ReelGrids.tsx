@@ -10,7 +10,9 @@ import { shallowEqual } from 'react-redux';
 import { PagedList } from '@/components/shell/PagedList';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import type { RenderItem } from '@/components/ui/list/props';
 import { Bone, Skeleton } from '@/components/ui/Skeleton';
+import { chunk } from '@/domain/collections';
 import { routes } from '@/domain/routes';
 import { selectViewerId } from '@/lib/account/sessionSlice';
 import { reelsBy, savedReels, selectIsListed, selectIsSaved, selectIsWatchable } from '@/lib/reels/reels';
@@ -20,17 +22,27 @@ import { type PageLoader, usePages } from '@/lib/store/usePages';
 
 import { ReelTile } from './ReelTile';
 
-/** Each column's padding, so that the outer edges meet the gutter and the three tiles are equally wide. */
-const COLUMNS = ['pl-4 pr-0', 'px-2', 'pl-0 pr-4'];
+const COLUMNS = [0, 1, 2];
+const ROW = 'flex-row gap-2 px-4 py-1';
 
 const SKELETON = (
   <Skeleton>
-    <View className="flex-row gap-2 px-4 py-1">
+    <View className={ROW}>
       {COLUMNS.map((column) => (
         <Bone key={column} className="aspect-[9/14] flex-1 rounded-xl" />
       ))}
     </View>
   </Skeleton>
+);
+
+const renderTiles: RenderItem<string[]> = ({ item: ids }) => (
+  <View className={ROW}>
+    {COLUMNS.map((column) => (
+      <View key={column} className="flex-1">
+        {ids[column] ? <ReelTile reelId={ids[column]} /> : null}
+      </View>
+    ))}
+  </View>
 );
 
 interface ReelGridProps {
@@ -52,14 +64,10 @@ function ReelGrid({ loader, shows, header, empty }: ReelGridProps): ReactElement
   return (
     <PagedList
       pages={pages}
-      items={ids}
-      numColumns={COLUMNS.length}
-      keyExtractor={(id) => id}
-      renderItem={({ item, index }) => (
-        <View className={`py-1 ${COLUMNS[index % COLUMNS.length]}`}>
-          <ReelTile reelId={item} />
-        </View>
-      )}
+      items={chunk(ids, COLUMNS.length)}
+      keyExtractor={([first = '']) => first}
+      renderItem={renderTiles}
+      rowHeight={190}
       ListHeaderComponent={header}
       skeleton={SKELETON}
       empty={empty}

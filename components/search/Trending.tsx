@@ -77,7 +77,7 @@ export function Trending(): ReactElement {
       empty={NOTHING_TRENDING}
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={header}
-      ListFooterComponent={SuggestedPeople}
+      ListFooterComponent={<SuggestedPeople />}
     />
   );
 }

@@ -1,8 +1,9 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type Ref, useEffect, useRef } from 'react';
-import { Platform, RefreshControl, View } from 'react-native';
+import { type ReactElement, useEffect, useRef } from 'react';
 
 import { Button } from '@/components/ui/Button';
+import { Box } from '@/components/ui/elements';
+import { List } from '@/components/ui/list';
+import type { ListProps } from '@/components/ui/list/props';
 import { Notice } from '@/components/ui/Notice';
 import { RowsSkeleton } from '@/components/ui/Skeleton';
 import { Spinner } from '@/components/ui/Spinner';
@@ -10,13 +11,11 @@ import { markLaunched } from '@/lib/device/launch';
 import { selectIsOnline } from '@/lib/store/deviceSlice';
 import { useAppSelector } from '@/lib/store/hooks';
 import type { Pages } from '@/lib/store/usePages';
-import { colors } from '@/lib/theme/tokens';
 
 import { LoadFailure } from './LoadFailure';
 import { OfflineBanner } from './OfflineBanner';
 
-interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data'> {
-  ref?: Ref<FlashListRef<Item>>;
+interface PagedListProps<Item> extends Omit<ListProps<Item>, 'data'> {
   pages: Omit<Pages<unknown>, 'items'>;
   /** The rows to draw: the pages' items, after the lens and with whatever is still in the outbox. */
   items: readonly Item[];
@@ -54,7 +53,7 @@ export function PagedList<Item>({
   // A spinner costs a browser work in every frame of a scroll, even out of sight.
   const footer = hasMore ? activity === 'paging' && <Spinner label="Loading more" /> : end;
   return (
-    <View className="flex-1">
+    <Box className="flex-1">
       {hasItems && <OfflineBanner />}
       {hasItems && online && error !== null && (
         <Notice
@@ -64,31 +63,17 @@ export function PagedList<Item>({
           action={<Button small look="text" title="Try again" onPress={retry} />}
         />
       )}
-      <FlashList
+      <List
         data={items}
-        keyboardShouldPersistTaps="handled"
-        // On web this would blur a field whenever the list under it scrolls.
-        keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
-        onEndReachedThreshold={2}
         onEndReached={() => {
           lengthAtEnd.current = items.length;
           if (!error) loadMore();
         }}
-        refreshControl={
-          Platform.OS === 'web' ? undefined : (
-            <RefreshControl
-              refreshing={activity === 'refreshing'}
-              onRefresh={refresh}
-              tintColor={colors.link}
-              colors={[colors.link]}
-              progressBackgroundColor={colors.raised}
-            />
-          )
-        }
+        pull={{ refreshing: activity === 'refreshing', onRefresh: refresh }}
         ListEmptyComponent={error === null ? waitingOrEmpty : <LoadFailure message={error} onRetry={retry} />}
-        ListFooterComponent={hasItems ? <View className="min-h-24 justify-center">{footer}</View> : null}
+        ListFooterComponent={hasItems ? <Box className="min-h-24 justify-center">{footer}</Box> : null}
         {...props}
       />
-    </View>
+    </Box>
   );
 }

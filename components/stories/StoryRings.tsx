@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useState } from 'react';
+import { ScrollView } from 'react-native';
 
 import { Box } from '@/components/ui/elements';
 import { Icon } from '@/components/ui/Icon';
@@ -11,6 +11,9 @@ import { useAppSelector } from '@/lib/store/hooks';
 import { useRingOrder, useRingState } from '@/lib/stories/rings';
 
 import { Ring } from './Ring';
+
+/** Two screens' worth at the widest. More are drawn as the row is scrolled. */
+const RINGS_AT_A_TIME = 18;
 
 const ADD = { label: 'Add to your Story', href: routes.newStory };
 
@@ -36,7 +39,7 @@ function OwnRing(): ReactElement {
   );
 }
 
-function FollowedRing({ authorId }: { authorId: string }): ReactElement {
+const FollowedRing = memo(function FollowedRing({ authorId }: { authorId: string }): ReactElement {
   const name = useUser(authorId)?.displayName ?? '…';
   const state = useRingState(authorId);
   return (
@@ -48,22 +51,28 @@ function FollowedRing({ authorId }: { authorId: string }): ReactElement {
       href={routes.stories(authorId)}
     />
   );
-}
+});
 
 /** The row at the top of the Feed. Its height is fixed, so nothing moves when the rings arrive after launch. */
 export const StoryRings = memo(function StoryRings(): ReactElement {
+  const authorIds = useRingOrder();
+  const [count, setCount] = useState(RINGS_AT_A_TIME);
   return (
     <Box role="navigation" aria-label="Stories" className="h-[92px]">
-      <FlashList
+      <ScrollView
         horizontal
-        data={useRingOrder()}
-        keyExtractor={(authorId) => authorId}
-        renderItem={({ item }) => <FollowedRing authorId={item} />}
-        ListHeaderComponent={OwnRing}
         showsHorizontalScrollIndicator={false}
-        // Otherwise the row would scroll after a ring that moves to the back once it is seen.
-        maintainVisibleContentPosition={{ disabled: true }}
-      />
+        scrollEventThrottle={100}
+        onScroll={({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
+          const nearEnd = contentSize.width - contentOffset.x < 2 * layoutMeasurement.width;
+          if (nearEnd && count < authorIds.length) setCount(count + RINGS_AT_A_TIME);
+        }}
+      >
+        <OwnRing />
+        {authorIds.slice(0, count).map((authorId) => (
+          <FollowedRing key={authorId} authorId={authorId} />
+        ))}
+      </ScrollView>
     </Box>
   );
 });

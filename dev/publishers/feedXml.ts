@@ -18,7 +18,7 @@ function element(name: string, text: string | undefined): string {
 
 function sharedElements({ title, point, scene, summary }: Article): string {
   const picture = scene
-    ? `<media:content medium="image" url="${PUBLISHERS_URL}/pictures/${scene}/${summary.length}.svg"/>`
+    ? `<media:content medium="image" url="${PUBLISHERS_URL}/pictures/${scene}/${summary.length}.jpg"/>`
     : '';
   return element('title', title) + element('georss:point', point && `${point.lat} ${point.lng}`) + picture;
 }

@@ -37,9 +37,9 @@ export function createPublishersRouter(clock: Clock, readNews: () => Promise<voi
     else response.type('xml').send(feedXml(outlet, newsroom.articlesOf(outlet)));
   });
 
-  router.get('/pictures/:scene/:seed.svg', ({ params }, response) => {
-    const picture = drawPicture(z.enum(SCENE_NAMES).parse(params.scene), params.seed);
-    response.type('svg').set('Cache-Control', 'max-age=86400').send(picture);
+  router.get('/pictures/:scene/:seed.jpg', async ({ params }, response) => {
+    const picture = await drawPicture(z.enum(SCENE_NAMES).parse(params.scene), params.seed);
+    response.type('jpg').set('Cache-Control', 'max-age=86400').send(picture);
   });
 
   router.post('/break', async (request, response) => {

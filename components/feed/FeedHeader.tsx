@@ -9,6 +9,29 @@ import { WrenMark } from '@/components/ui/WrenMark';
 import { routes } from '@/domain/routes';
 import type { FeedPages } from '@/lib/feed/useFeedPages';
 
+// Made once, since the header is drawn again with every page.
+const NAME = (
+  <>
+    <WrenMark size={34} />
+    <Txt
+      variant="title"
+      role="heading"
+      aria-level={1}
+      numberOfLines={1}
+      maxFontSizeMultiplier={1.2}
+      className="flex-1 pl-2"
+    >
+      Wrenwire
+    </Txt>
+  </>
+);
+const LINKS = (
+  <>
+    <IconButton icon="map-marker-radius-outline" label="Local" href={routes.local} />
+    <IconButton icon="magnify" label="Search" size={24} href={routes.search()} />
+  </>
+);
+
 /** On wide screens the side navigation has the mark, Local and Search. */
 export function FeedHeader({ pages, phone }: { pages: FeedPages; phone: boolean }): ReactElement {
   if (!phone) {
@@ -20,20 +43,9 @@ export function FeedHeader({ pages, phone }: { pages: FeedPages; phone: boolean 
   }
   return (
     <Box className="min-h-14 flex-row items-center pl-4 pr-2">
-      <WrenMark size={34} />
-      <Txt
-        variant="title"
-        role="heading"
-        aria-level={1}
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.2}
-        className="flex-1 pl-2"
-      >
-        Wrenwire
-      </Txt>
+      {NAME}
       <RefreshButton pages={pages} />
-      <IconButton icon="map-marker-radius-outline" label="Local" href={routes.local} />
-      <IconButton icon="magnify" label="Search" size={24} href={routes.search()} />
+      {LINKS}
     </Box>
   );
 }

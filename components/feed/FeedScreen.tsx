@@ -39,8 +39,7 @@ const EMPTY: Record<FeedSection, ReactElement> = {
   ),
 };
 
-export function FeedScreen(): ReactElement {
-  const phone = useShellWidth() === 'phone';
+function Sections({ phone }: { phone: boolean }): ReactElement {
   const [section, setSection] = useState<FeedSection>('forYou');
   const feed = useFeed(section);
   const suggesting = useSuggesting(section, feed.pages);
@@ -63,9 +62,18 @@ export function FeedScreen(): ReactElement {
   );
 
   return (
-    <Page tab title="Feed">
+    <>
       <FeedHeader pages={feed.pages} phone={phone} />
       <FeedList feed={feed} top={top} empty={EMPTY[section]} />
+    </>
+  );
+}
+
+export function FeedScreen(): ReactElement {
+  const phone = useShellWidth() === 'phone';
+  return (
+    <Page tab title="Feed">
+      <Sections phone={phone} />
       {phone && <NewChirpButton />}
     </Page>
   );

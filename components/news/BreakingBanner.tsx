@@ -1,5 +1,5 @@
 import { useRetoldStory } from '@/lib/mutes/useRetoldStory';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { Age } from '@/components/shell/Age';
 import { Box } from '@/components/ui/elements';
@@ -12,7 +12,7 @@ import { useBreakingStory } from '@/lib/news/useBreakingStory';
 
 import { BreakingPill } from './BreakingPill';
 
-export function BreakingBanner(): ReactElement | null {
+export const BreakingBanner = memo(function BreakingBanner(): ReactElement | null {
   const breaking = useBreakingStory();
   const story = useRetoldStory(breaking?.story);
   if (!breaking || !story) return null;
@@ -40,4 +40,4 @@ export function BreakingBanner(): ReactElement | null {
       <IconButton icon="close" label="Dismiss breaking news" color="soft" size={20} onPress={breaking.dismiss} />
     </Box>
   );
-}
+});

@@ -23,7 +23,7 @@ function withLinksSetApart(text: string): string {
 /** The links and e-mail addresses in a text, in order. */
 export function findAddresses(text: string): Address[] {
   // Most texts have none, and linkifyjs takes a frame or two to build its tables at first use.
-  if (!/[.:]\S/.test(text)) return [];
+  if (!/[.:][^\s\d.]/.test(text)) return [];
   return find(withLinksSetApart(text)).flatMap(({ type, value, href, start, end }): Address[] => {
     if (type !== 'url' || value === href) return [{ start, end, url: isWebLink(href) ? href : null }];
     // "#flood.It is bad" is a hashtag and a missing space, though ".it" is a domain.

@@ -61,7 +61,9 @@ function selectWithOriginal(state: RootState, id: string): Chirp[] {
 
 /** Whether the lens lets a Chirp through, and for a repost also its original. */
 export function selectMayShowChirp(state: RootState, id: string, lens = selectLens(state)): boolean {
-  return selectWithOriginal(state, id).every((chirp) => lens(chirpSubject(chirp)));
+  const passes = (chirp: Chirp | undefined): boolean => !chirp || lens(chirpSubject(chirp));
+  const listed = selectShownChirp(state, id);
+  return passes(listed) && (!listed?.repostOfId || passes(selectShownChirp(state, listed.repostOfId)));
 }
 
 function selectIsUndoneRepost(state: RootState, { authorId, repostOfId }: Chirp): boolean {
@@ -102,16 +104,22 @@ export const selectOwnNewChirpIds: (state: RootState) => string[] = lruMemoize(
   { resultEqualityCheck: shallowEqual },
 );
 
+const withCounts = weakMapMemoize((chirp: Chirp, likeCount: number, repostCount: number): Chirp => ({
+  ...chirp,
+  likeCount,
+  repostCount,
+}));
+
 /** A saved mark is read back as counted, so the saved count must take in what the viewer has stored since it came. */
 function selectWithSettledCounts(state: RootState, chirp: Chirp): Chirp {
   const viewerId = selectViewerId(state);
   const settled = (count: number, path: string): number =>
     Math.max(0, count + Number(state.marks[path]?.stored ?? 0) - Number(state.marks[path]?.counted ?? 0));
-  return {
-    ...chirp,
-    likeCount: settled(chirp.likeCount, likePath(viewerId, chirp.id)),
-    repostCount: settled(chirp.repostCount, repostPath(viewerId, chirp.id)),
-  };
+  return withCounts(
+    chirp,
+    settled(chirp.likeCount, likePath(viewerId, chirp.id)),
+    settled(chirp.repostCount, repostPath(viewerId, chirp.id)),
+  );
 }
 
 /** All that it takes to draw a Chirp after a restart. It is empty for a queued one, which the outbox keeps. */

@@ -3,6 +3,7 @@ import { distinct } from '@/domain/collections';
 import type { FeedRow } from '@/domain/feed/row';
 import { clusterSubject } from '@/domain/feed/subject';
 import { repostPath } from '@/domain/marks';
+import type { Lens } from '@/domain/people/lens';
 import { selectViewerId } from '@/lib/account/sessionSlice';
 import { selectChirpBundle, selectIsListedChirp, selectMayShowChirp, selectShownChirp } from '@/lib/chirps/selectors';
 import { selectIsMarked } from '@/lib/marks/marks';
@@ -10,23 +11,24 @@ import { selectLens } from '@/lib/people/lens';
 import { selectCluster, selectUser } from '@/lib/store/entities';
 import type { RootState } from '@/lib/store/store';
 
-function selectIsListedNews(state: RootState, id: string): boolean {
+function selectIsListedNews(state: RootState, id: string, lens: Lens): boolean {
   const cluster = selectCluster(state, id);
-  return cluster?.mergedInto === null && selectLens(state)(clusterSubject(cluster));
+  return cluster?.mergedInto === null && lens(clusterSubject(cluster));
 }
 
 /** A repost of a deleted Chirp stays, and shows the placeholder. */
-function selectIsListedRepost(state: RootState, id: string, reposterId: string): boolean {
+function selectIsListedRepost(state: RootState, id: string, reposterId: string, lens: Lens): boolean {
   const undone = reposterId === selectViewerId(state) && !selectIsMarked(state, repostPath(reposterId, id));
   const hidden = selectShownChirp(state, id)?.status === 'hidden';
-  return !undone && !hidden && selectMayShowChirp(state, id) && selectLens(state)({ authorId: reposterId });
+  return !undone && !hidden && selectMayShowChirp(state, id, lens) && lens({ authorId: reposterId });
 }
 
 /** Those of the rows that nothing has ruled out since they were loaded: a delete, a hide, a block or a merge. */
 export function selectListedRows(state: RootState, rows: readonly FeedRow[]): FeedRow[] {
+  const lens = selectLens(state);
   return rows.filter(({ kind, id, repostedById }) => {
-    if (kind === 'news') return selectIsListedNews(state, id);
-    return repostedById ? selectIsListedRepost(state, id, repostedById) : selectIsListedChirp(state, id);
+    if (kind === 'news') return selectIsListedNews(state, id, lens);
+    return repostedById ? selectIsListedRepost(state, id, repostedById, lens) : selectIsListedChirp(state, id, lens);
   });
 }
 

@@ -1,3 +1,5 @@
+import { shallowEqual } from 'react-redux';
+
 import type { Bundle } from '@/domain/bundle';
 import { type FeedRow, SAVED_LISTS, type SavedList, withoutRepeats } from '@/domain/feed/row';
 import { selectViewerId } from '@/lib/account/sessionSlice';
@@ -25,6 +27,11 @@ function joined(bundles: readonly Bundle[]): Bundle {
   };
 }
 
+/** The store keeps an unchanged thing's identity, so these tell cheaply whether an item has changed. */
+function partsOf({ row, bundle: { users = [], chirps = [], clusters = [], marks = {} } }: SavedItem): unknown[] {
+  return [row, ...users, ...chirps, ...clusters, ...Object.keys(marks), ...Object.values(marks)];
+}
+
 export const restoreSavedList =
   (list: SavedList): AppThunk<Promise<void>> =>
   async (dispatch, getState, { local }) => {
@@ -48,7 +55,7 @@ export const restoreSavedFeed = (): AppThunk<Promise<FeedRow[]>> => async (dispa
 export const keepFeedSaved =
   (): AppThunk<Stop> =>
   (_dispatch, getState, { local, subscribe }) => {
-    const written = new Map<SavedList, string>();
+    const written = new Map<SavedList, unknown[]>();
 
     function save(list: SavedList): void {
       const state = getState();
@@ -58,9 +65,9 @@ export const keepFeedSaved =
         row,
         bundle: selectRowBundle(state, row),
       }));
-      const text = JSON.stringify(items);
-      if (text !== written.get(list)) void local.writeList(storageKey(list), items);
-      written.set(list, text);
+      const parts = items.flatMap(partsOf);
+      if (!shallowEqual(parts, written.get(list))) void local.writeList(storageKey(list), items);
+      written.set(list, parts);
     }
 
     const saveAll = (): void => SAVED_LISTS.forEach(save);

@@ -1,4 +1,5 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 
 import { type FeedRow, type SavedList, SAVED_ROWS, withoutRepeats } from '@/domain/feed/row';
 import { rootReducer } from '@/lib/store/rootReducer';
@@ -16,7 +17,10 @@ const UNREAD: SavedRows = { rows: [], restored: false };
 const initialState: Record<SavedList, SavedRows> = { forYou: UNREAD, following: UNREAD, local: UNREAD };
 
 /** Once saved, a row sinks under later lists, so it is no longer on top for being new. */
-const atRest = ({ onTop, ...row }: FeedRow): FeedRow => (onTop === 'own' ? { ...row, onTop } : row);
+function atRest(row: FeedRow): FeedRow {
+  const { onTop, ...rest } = row;
+  return onTop === 'new' ? rest : row;
+}
 
 function latestOf(newer: readonly FeedRow[], older: readonly FeedRow[]): FeedRow[] {
   return withoutRepeats([...newer, ...older.map(atRest)]).slice(0, SAVED_ROWS);
@@ -27,7 +31,10 @@ const savedRowsSlice = createSlice({
   initialState,
   reducers: {
     rowsLoaded(saved, { payload: { list, rows } }: ListRows) {
-      saved[list].rows = latestOf(rows, saved[list].rows);
+      const earlier = current(saved[list].rows);
+      const latest = latestOf(rows, earlier);
+      // Pages beyond those that are saved change nothing.
+      if (!shallowEqual(latest, earlier)) saved[list].rows = latest;
     },
     /** For a list whose earlier rows no longer belong, such as another town's. */
     rowsReplaced(saved, { payload: { list, rows } }: ListRows) {

@@ -32,7 +32,7 @@ interface WordsProps extends Pick<ChirpBodyProps, 'size' | 'onPressText'> {
 
 function Words({ size, onPressText, text, color }: WordsProps): ReactElement {
   if (size === 'focus') return <LinkedText text={text} color={color} variant="heading" weight="plain" selectable />;
-  const look = { color, numberOfLines: MAX_LINES_IN_LIST };
+  const look = { color, numberOfLines: text.includes('\n') ? MAX_LINES_IN_LIST : undefined };
   if (size === 'row') return <LinkedText text={text} {...look} suppressHighlighting onPress={onPressText} />;
   return (
     <Txt directionOf={text} {...look}>

@@ -9,7 +9,7 @@ export function NewsPicture({ url, className }: { url: string | null; className:
   const [failedUrl, setFailedUrl] = useState<string | null>(null);
   if (url === null || url === failedUrl) return null;
   return (
-    <Box aria-hidden testID="news-picture" className={classes('overflow-hidden bg-raised', className)}>
+    <Box aria-hidden testID="news-picture" className={classes('native:overflow-hidden bg-raised', className)}>
       <FillImage uri={url} onError={() => setFailedUrl(url)} />
     </Box>
   );

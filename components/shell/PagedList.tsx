@@ -50,8 +50,7 @@ export function PagedList<Item>({
   }, [activity, hasItems]);
 
   const waitingOrEmpty = activity === 'loading' || hasMore ? skeleton : empty;
-  // A spinner costs a browser work in every frame of a scroll, even out of sight.
-  const footer = hasMore ? activity === 'paging' && <Spinner label="Loading more" /> : end;
+  const footer = hasMore ? !error && <Spinner label="Loading more" /> : end;
   return (
     <Box className="flex-1">
       {hasItems && <OfflineBanner />}

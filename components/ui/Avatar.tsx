@@ -31,7 +31,7 @@ export function Avatar({ name, uri, size = 40 }: { name: string; uri?: string | 
   return (
     <Box
       aria-hidden
-      className="items-center justify-center overflow-hidden rounded-full"
+      className="items-center justify-center native:overflow-hidden rounded-full"
       style={{ width: size, height: size, backgroundColor: tint(color, 0.16) }}
     >
       <Txt

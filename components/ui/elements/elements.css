@@ -60,6 +60,8 @@
   width: 100%;
   height: 100%;
   object-fit: cover;
+  /* So that its parent need not clip it, which costs at every repaint. */
+  border-radius: inherit;
 }
 
 .pass-self,

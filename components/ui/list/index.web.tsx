@@ -2,9 +2,9 @@
 // one in the middle of a scroll. Here rows stay in order, and React draws those ahead in the time between frames.
 import './list.css';
 
-import { memo, type ReactElement, useImperativeHandle, useMemo, useRef } from 'react';
+import { memo, type ReactElement, useImperativeHandle, useMemo } from 'react';
 
-import { type ListProps, SCREENS_BEFORE_END } from './props';
+import type { ListProps } from './props';
 import { useDrawnRows } from './useDrawnRows.web';
 
 const USUAL_ROW_HEIGHT = 72;
@@ -27,19 +27,12 @@ export function List<Item>({
   ...props
 }: ListProps<Item>): ReactElement {
   const keys = useMemo(() => data.map(keyExtractor), [data, keyExtractor]);
-
-  const lengthAtEnd = useRef(0);
-  function reportEnd(screensBelow: number): void {
-    const length = screensBelow <= SCREENS_BEFORE_END ? data.length : 0;
-    if (length > 0 && length !== lengthAtEnd.current) props.onEndReached?.();
-    lengthAtEnd.current = length;
-  }
-
-  const { frame, body, drawn, heightOf, scrolled, scrollTo, scrollToRow } = useDrawnRows({
+  const { frame, body, drawn, heightOf, scrollTo, scrollToRow } = useDrawnRows({
     keys,
     rowHeight: props.rowHeight ?? USUAL_ROW_HEIGHT,
     holdsPlace: !props.maintainVisibleContentPosition?.disabled,
-    onFilled: reportEnd,
+    onEndReached: props.onEndReached,
+    onScrolledTo: props.onScrolledTo,
   });
 
   useImperativeHandle(ref, () => ({
@@ -63,24 +56,14 @@ export function List<Item>({
 
   return (
     <div className="box flex-1">
-      <div
-        ref={frame}
-        className="list"
-        data-testid={props.testID}
-        onScroll={({ currentTarget: { scrollTop } }) => {
-          props.onScrolledTo?.(scrollTop);
-          scrolled(scrollTop);
-        }}
-      >
+      <div ref={frame} className="list" data-testid={props.testID}>
         <div>
           <div className="box">{props.ListHeaderComponent}</div>
           <div ref={body} style={{ paddingBottom: undrawn }}>
             {parts}
           </div>
-          <div className="box">
-            {data.length === 0 && props.ListEmptyComponent}
-            {props.ListFooterComponent}
-          </div>
+          {data.length === 0 && <div className="box">{props.ListEmptyComponent}</div>}
+          <div className="box list-footer">{props.ListFooterComponent}</div>
         </div>
       </div>
     </div>

@@ -8,3 +8,9 @@
   overflow-anchor: none;
   will-change: scroll-position;
 }
+
+/* Otherwise its spinner costs work in every frame of a scroll, even out of sight. */
+.list-footer {
+  content-visibility: auto;
+  contain-intrinsic-size: auto 96px;
+}

@@ -6,6 +6,7 @@ import { AppStack } from '@/components/shell/AppStack';
 import { ToastHost, ToastTimer } from '@/components/shell/ToastHost';
 import { SheetHost } from '@/components/ui/SheetHost';
 import { closeSheet } from '@/components/ui/sheets';
+import { useFirstHistoryEntry } from '@/lib/device/firstHistoryEntry';
 import { AddressTracker } from '@/lib/device/navigation';
 import { colors } from '@/lib/theme/tokens';
 
@@ -17,6 +18,7 @@ export default function RootLayout(): ReactElement {
   // A sheet belongs to the screen that opened it, and a browser's Back button can leave that screen.
   const pathname = usePathname();
   useEffect(() => closeSheet, [pathname]);
+  useFirstHistoryEntry();
 
   return (
     <ThemeProvider value={THEME}>

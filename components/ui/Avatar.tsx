@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { Platform } from 'react-native';
 
 import { type ColorName, tint } from '@/lib/theme/tokens';
 
@@ -15,13 +14,6 @@ function initialsOf(name: string): string {
 
 function tintOf(name: string): ColorName {
   return TINTS[[...name].reduce((sum, letter) => sum + letter.charCodeAt(0), 0) % TINTS.length] ?? 'link';
-}
-
-/** On web the letters are drawn by CSS, or voice control would take them for part of the name of a link around them. */
-function asDecoration(letters: string): object {
-  return Platform.OS === 'web'
-    ? { dataSet: { letters }, className: 'web:before:content-[attr(data-letters)]' }
-    : { children: letters };
 }
 
 /** Decorative: a name always stands beside it. The initials show until the photo has loaded, or if it never does. */
@@ -40,7 +32,7 @@ export function Avatar({ name, uri, size = 40 }: { name: string; uri?: string | 
         allowFontScaling={false}
         selectable={false}
         style={{ fontSize: size * 0.36, lineHeight: size * 0.5 }}
-        {...asDecoration(initialsOf(name))}
+        ornament={initialsOf(name)}
       />
       {uri && uri !== failedUri ? <FillImage uri={uri} onError={() => setFailedUri(uri)} /> : null}
     </Box>

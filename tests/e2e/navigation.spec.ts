@@ -61,3 +61,22 @@ test('by touch, a Chirp’s link is copied and the Chirp is shared to a chat @ch
   await expect(page).toHaveTitle(`${friend.displayName} · Wrenwire`);
   await expect(shown(page, 'Swifts over the gasworks.')).toBeVisible();
 });
+
+test('Back returns to the same place in a feed that opened from its saved copy', async ({ member, open }) => {
+  const page = await open(await member({ displayName: 'Ada King' }));
+  await expect(page.getByTestId('feed-item').first()).toBeVisible();
+  // With no photo, an avatar shows initials, which only CSS draws.
+  const initials = page.getByRole('link', { name: 'Add to your Story' }).locator('[data-ornament]');
+  expect(await initials.evaluate((letters) => getComputedStyle(letters, '::before').content)).toBe('"AK"');
+  await page.waitForFunction(() => JSON.stringify(localStorage).includes('bundles'));
+  await page.reload();
+
+  const list = page.getByTestId('feed-list');
+  await expect.poll(() => list.evaluate((frame) => frame.scrollHeight)).toBeGreaterThan(3000);
+  await list.evaluate((frame) => frame.scrollTo(0, 1500));
+  await page.getByRole('link', { name: 'Local' }).click();
+  await expect(page).toHaveTitle('Local · Wrenwire');
+  await page.goBack();
+  await expect(page).toHaveTitle('Feed · Wrenwire');
+  expect(await list.evaluate((frame) => frame.scrollTop)).toBeGreaterThan(1000);
+});

@@ -14,7 +14,7 @@
   position: relative;
 }
 
-:where(.control) {
+:where(.control:not(:disabled)) {
   cursor: pointer;
   touch-action: manipulation;
 }
@@ -44,6 +44,10 @@
 
 :where(.words > .words) {
   white-space: inherit;
+}
+
+[data-ornament]::before {
+  content: attr(data-ornament);
 }
 
 .glyph {

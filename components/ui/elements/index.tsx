@@ -30,14 +30,16 @@ export function Box({ touchesPass, style, ...props }: BoxProps): ReactElement {
 }
 
 /** Text with no look of its own, for `Txt` and the links inside it. */
-export function Words({ href, onPress, direction, style, ...props }: WordsProps): ReactElement {
+export function Words({ href, onPress, direction, style, ornament, children, ...props }: WordsProps): ReactElement {
   return (
     <Text
       role={href ? 'link' : undefined}
       style={direction ? [DIRECTIONS[direction], style] : style}
       onPress={pressHandler({ href, onPress })}
       {...props}
-    />
+    >
+      {ornament ?? children}
+    </Text>
   );
 }
 

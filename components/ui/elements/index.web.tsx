@@ -63,6 +63,7 @@ export function Words(props: WordsProps): ReactElement {
       aria-label={props['aria-label']}
       aria-live={props['aria-live']}
       data-testid={props.testID}
+      data-ornament={props.ornament}
       onClick={href || onPress ? clickHandler(props) : undefined}
       {...(href && anchorTo(href))}
     >

@@ -36,6 +36,8 @@ type PhoneText = Pick<TextProps, 'allowFontScaling' | 'maxFontSizeMultiplier' | 
 
 export interface WordsProps extends ElementProps, Action, PhoneText, Pick<TextProps, 'numberOfLines' | 'selectable'> {
   style?: { fontSize: number; lineHeight: number };
+  /** Letters to draw in place of children, which voice control must not take for part of the name of a link around them. */
+  ornament?: string;
   direction?: 'ltr' | 'rtl';
   'aria-level'?: number;
 }

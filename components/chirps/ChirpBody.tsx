@@ -8,6 +8,7 @@ import { Tap } from '@/components/ui/Tap';
 import { Txt } from '@/components/ui/Txt';
 import type { Chirp } from '@/domain/chirps/chirp';
 import { routes } from '@/domain/routes';
+import { quoted } from '@/lib/format/quoted';
 import type { ColorName } from '@/lib/theme/tokens';
 
 import { LinkCardContent } from './LinkCardContent';
@@ -36,7 +37,7 @@ function Words({ size, onPressText, text, color }: WordsProps): ReactElement {
   if (size === 'row') return <LinkedText text={text} {...look} suppressHighlighting onPress={onPressText} />;
   return (
     <Txt directionOf={text} {...look}>
-      {text}
+      {quoted(text)}
     </Txt>
   );
 }

@@ -8,6 +8,7 @@ import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Tap } from '@/components/ui/Tap';
 import { Txt } from '@/components/ui/Txt';
 import type { Drafts } from '@/lib/chirps/useDrafts';
+import { quoted } from '@/lib/format/quoted';
 
 /** The way back to an unfinished reply or link, whose thread or story may be hard to find again after a restart. */
 export function OtherDrafts({ drafts, except }: { drafts: Drafts; except: string }): ReactElement | null {
@@ -25,8 +26,8 @@ export function OtherDrafts({ drafts, except }: { drafts: Drafts; except: string
             onPress={() => router.replace(path)}
           >
             <Icon name={replyToId ? 'reply' : 'feather'} size={18} color="soft" />
-            <Txt variant="row" numberOfLines={1} className="flex-1">
-              {text}
+            <Txt variant="row" directionOf={text} numberOfLines={1} className="flex-1">
+              {quoted(text)}
             </Txt>
             <Icon name="chevron-right" size={20} color="faint" />
           </Tap>

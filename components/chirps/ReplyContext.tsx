@@ -1,3 +1,4 @@
+import { quoted } from '@/lib/format/quoted';
 import { selectBlocksLens } from '@/lib/people/lens';
 import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
@@ -45,7 +46,7 @@ export function ReplyContext({ parentId, onDetach }: { parentId: string; onDetac
           <ChirpByline chirp={parent} />
         </View>
         <Txt color="soft" directionOf={parent.text} numberOfLines={5}>
-          {parent.text}
+          {quoted(parent.text)}
         </Txt>
       </View>
     </View>

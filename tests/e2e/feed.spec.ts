@@ -29,7 +29,7 @@ function addDiary(server: ServerContext, { id: authorId }: { id: string }, lengt
   );
 }
 
-/** Scrolls a little, and resolves to the numbers of the entries that are then on screen, top first. */
+/** Scrolls a little, and resolves to the numbers of the entries that are then on screen, in the page's order. */
 function scrollOn(page: Page) {
   return page.getByTestId('feed-list').evaluate(async (list) => {
     list.scrollTop += 250;
@@ -37,7 +37,6 @@ function scrollOn(page: Page) {
     return [...list.querySelectorAll('[data-testid=feed-item]')]
       .map((row) => ({ top: row.getBoundingClientRect().top, entry: Number(/Entry (\d+)/.exec(row.textContent)?.[1]) }))
       .filter(({ top }) => top > -200 && top < innerHeight)
-      .sort((a, b) => a.top - b.top)
       .map(({ entry }) => entry);
   });
 }
@@ -81,6 +80,32 @@ test('paging repeats and skips nothing, and new items raise a pill without movin
   await readDownTo(page, 10);
   await page.getByRole('tab', { name: 'Feed' }).click();
   await expect(rowWith(page, 'Fresh 5')).toBeInViewport();
+});
+
+test('the Tab key goes through a long list in order, and keeps its place when the list is scrolled away @a11y', async ({
+  server,
+  member,
+  open,
+}) => {
+  const [reader, author] = [await member(), await member()];
+  await setFollowing(server, reader, author);
+  await addDiary(server, author, 30);
+  const page = await open(reader);
+  await showFollowing(page);
+  const focusedEntry = () =>
+    page.evaluate(() => Number(/Entry (\d+)/.exec(document.activeElement!.closest('[role=article]')!.textContent)![1]));
+
+  await rowWith(page, 'Entry 1.').getByRole('button', { name: 'More options' }).focus();
+  for (let entry = 2; entry <= 30; entry++) {
+    await expect(rowWith(page, `Entry ${entry}.`)).toBeAttached();
+    await page.keyboard.press('Tab');
+    expect(await focusedEntry()).toBe(entry);
+    await rowWith(page, `Entry ${entry}.`).getByRole('button', { name: 'More options' }).focus();
+  }
+
+  await page.getByTestId('feed-list').evaluate((list) => list.scrollTo(0, 0));
+  await expect(rowWith(page, 'Entry 1.')).toBeInViewport();
+  expect(await focusedEntry()).toBe(30);
 });
 
 test('a restart in airplane mode shows the saved feed, with its likes and without a blocked author', async ({

@@ -33,7 +33,7 @@ export function layoutFaults(page: Page): Promise<string[]> {
 
     const nameOf = (element: Element) => (element.ariaLabel ?? element.textContent).slice(0, 40);
     const small = visible(CONTROLS).filter(isTooSmall);
-    // React Native for Web gives every text a `dir`.
+    // Every text has a `dir`.
     const outside = visible(`${CONTROLS}, [dir]`).filter(sticksOut);
     return [
       ...small.map((element) => `Too small: ${nameOf(element)}`),

@@ -105,7 +105,20 @@ test('keys, the wheel and a swipe turn the pages, up to "caught up" and a rewatc
   await turn(page, () => page.keyboard.press('ArrowDown'));
   await page.mouse.move(180, 500);
   await turn(page, () => page.mouse.wheel(0, 120));
+
+  // A swipe that is held past halfway plays the next Reel alone. Taken back, it leaves the first one playing.
+  const held = await sourceOf(page);
+  await page.mouse.move(180, 560);
+  await page.mouse.down();
+  await page.mouse.move(180, 20, { steps: 18 });
+  await expect.poll(() => playingSources(page)).toEqual([expect.not.stringContaining(held!)]);
+  await page.mouse.move(180, 550, { steps: 6 });
+  await page.mouse.move(180, 551, { steps: 20 });
+  await page.mouse.up();
+  await expect.poll(() => playingSources(page)).toEqual([held]);
+
   await turn(page, async () => {
+    await page.mouse.move(180, 500);
     await page.mouse.down();
     await page.mouse.move(180, 150, { steps: 6 });
     await page.mouse.up();

@@ -63,3 +63,8 @@ test('the spans of any text join up to give it back, and link only to the web', 
     { numRuns: 500 },
   );
 });
+
+test.each(['see 1.org', 'a.1b.org', 'пример.рф', 'http://10.0.0.1', 'http://[::1]/', '3.5 m at 14:05...'])(
+  'the links of “%s” are the same beside another link',
+  (text) => expect([...linksIn(text), 'https://example.org']).toEqual(linksIn(`${text} example.org`)),
+);

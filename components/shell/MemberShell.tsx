@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect } from 'react';
-import { View } from 'react-native';
 
+import { Box } from '@/components/ui/elements';
 import { closeSheet } from '@/components/ui/sheets';
 import { goLive } from '@/lib/account/goLive';
 import { selectAccount, selectViewerId } from '@/lib/account/sessionSlice';
@@ -26,11 +26,11 @@ export function MemberShell(): ReactElement {
 
   if (suspended) return <SuspendedScreen />;
   return (
-    <View className="flex-1 flex-row bg-page">
+    <Box className="flex-1 flex-row bg-page">
       {width !== 'phone' && <SideNav labelled={width === 'sidebar'} />}
-      <View className="flex-1">
+      <Box className="flex-1">
         <AppStack />
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }

@@ -1,15 +1,16 @@
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
-import { Animated, View } from 'react-native';
+import { Animated } from 'react-native';
 
 import { glide, prefersReducedMotion } from '@/lib/device/motion';
 
 import { classes } from './classes';
+import { Box } from './elements';
 
 const PULSE_MS = 1100;
 
 /** One grey block, sized and rounded by its class. */
 export function Bone({ className }: { className: string }): ReactElement {
-  return <View className={classes('bg-white/10', className)} />;
+  return <Box className={classes('bg-white/10', className)} />;
 }
 
 /** Pulses the bones inside it, which should have the real content's geometry. */
@@ -34,14 +35,14 @@ export function RowsSkeleton({ rows = 6, lines = 2 }: { rows?: number; lines?: 1
   return (
     <Skeleton>
       {Array.from({ length: rows }, (_, row) => (
-        <View key={row} className="flex-row gap-3 px-4 py-3.5">
+        <Box key={row} className="flex-row gap-3 px-4 py-3.5">
           <Bone className="h-10 w-10 rounded-full" />
-          <View className="flex-1 gap-2.5 pt-1">
+          <Box className="flex-1 gap-2.5 pt-1">
             <Bone className="h-3 w-2/5 rounded-md" />
             {lines === 2 && <Bone className="h-3 w-full rounded-md" />}
             <Bone className="h-3 w-3/4 rounded-md" />
-          </View>
-        </View>
+          </Box>
+        </Box>
       ))}
     </Skeleton>
   );

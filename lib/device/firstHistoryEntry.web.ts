@@ -9,7 +9,11 @@ export function useFirstHistoryEntry(): void {
   const navigation = useNavigationContainerRef();
   useEffect(() => {
     // The navigators above this component are ready only after its effects.
-    const timer = setTimeout(() => navigation.resetRoot(navigation.getRootState()));
+    const timer = setTimeout(() => {
+      // A group that is still waiting for the session notes its own state as it opens. Set now, it would forget the link.
+      const { name = '' } = (navigation.getCurrentRoute() ?? {}) as { name?: string };
+      if (!name.endsWith(')')) navigation.resetRoot(navigation.getRootState());
+    });
     return () => clearTimeout(timer);
   }, [navigation]);
 }

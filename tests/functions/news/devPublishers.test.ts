@@ -35,7 +35,9 @@ test('each sample story becomes one card, and only the first is breaking', async
 
   const breaking = clusters.filter((cluster) => cluster.breaking);
   expect(breaking).toMatchObject([{ summary: SAMPLE_STORIES[0]!.summary, place: { city: 'Bristol' } }]);
-  expect(await (await fetch(here(breaking[0]!.imageUrl!))).text()).toMatch(/^<svg/);
+  const picture = await (await fetch(here(breaking[0]!.imageUrl!))).arrayBuffer();
+  // The bytes that every JPEG starts with.
+  expect(Buffer.from(picture).toString('hex', 0, 3)).toBe('ffd8ff');
 });
 
 test('each story broken on demand is an event of its own', async () => {

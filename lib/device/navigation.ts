@@ -1,4 +1,4 @@
-import { router, useUnstableGlobalHref } from 'expo-router';
+import { router, useNavigationContainerRef, useUnstableGlobalHref } from 'expo-router';
 import { useLayoutEffect } from 'react';
 
 import { routes } from '@/domain/routes';
@@ -9,16 +9,26 @@ const TAB_PATHS: readonly string[] = [routes.feed, routes.reels, routes.chats, r
 let last = { href: '', at: 0 };
 let here = '';
 
+/** The router adds the parameters of the link that opened the app to the address of every later screen. */
+function withOnly(params: object, href: string): string {
+  const [path = '', query = ''] = href.split('?');
+  const own = query.split('&').filter((pair) => Object.hasOwn(params, pair.replace(/=.*/, '')));
+  return own.length > 0 ? `${path}?${own.join('&')}` : path;
+}
+
 /** Tells `goTo` which screen is showing, which the router says only to components. */
 export function AddressTracker(): null {
   const href = useUnstableGlobalHref();
+  const navigation = useNavigationContainerRef();
   useLayoutEffect(() => {
-    here = href;
+    const route = navigation.isReady() && (navigation.getCurrentRoute() as { params?: object } | undefined);
+    const address = route ? withOnly(route.params ?? {}, href) : href;
+    here = address;
     // A tap that comes after going back is no double tap.
     return () => {
-      if (last.href === href) last = { href: '', at: 0 };
+      if (last.href === address) last = { href: '', at: 0 };
     };
-  }, [href]);
+  }, [href, navigation]);
   return null;
 }
 

@@ -8,10 +8,12 @@ import { button, shown } from './locators';
 
 test('the sidebar, Back and Forward work from a screen that was opened by its link @a11y', async ({ member, open }) => {
   const page = await open(await member(), routes.topic('weather'), { viewport: DESKTOP });
-  for (const name of ['Notifications', 'Chats', 'Feed', 'Settings', 'Settings']) {
+  for (const name of ['Notifications', 'Chats', 'Feed', 'Settings']) {
     await page.getByRole('navigation').getByRole('link', { name }).click();
     await expect(page).toHaveTitle(`${name} · Wrenwire`);
   }
+  // Too slow for a double tap, and still no screen is stacked on itself.
+  await page.getByRole('navigation').getByRole('link', { name: 'Settings' }).click({ delay: 500 });
   for (const name of ['Feed', 'Chats', 'Notifications', 'Weather']) {
     await page.goBack();
     await expect(page).toHaveTitle(`${name} · Wrenwire`);

@@ -7,7 +7,7 @@ const DOUBLE_TAP_MS = 400;
 const TAB_PATHS: readonly string[] = [routes.feed, routes.reels, routes.chats, routes.notifications, routes.ownProfile];
 
 let last = { href: '', at: 0 };
-let here = '';
+let addressNow = (): string => '';
 
 /** The router adds the parameters of the link that opened the app to the address of every later screen. */
 function withOnly(params: object, href: string): string {
@@ -21,12 +21,14 @@ export function AddressTracker(): null {
   const href = useUnstableGlobalHref();
   const navigation = useNavigationContainerRef();
   useLayoutEffect(() => {
-    const route = navigation.isReady() && (navigation.getCurrentRoute() as { params?: object } | undefined);
-    const address = route ? withOnly(route.params ?? {}, href) : href;
-    here = address;
+    // Asked when it is needed, since the navigators can't be reached while React is committing.
+    addressNow = () => {
+      const route = navigation.isReady() && (navigation.getCurrentRoute() as { params?: object } | undefined);
+      return route ? withOnly(route.params ?? {}, href) : href;
+    };
     // A tap that comes after going back is no double tap.
     return () => {
-      if (last.href === address) last = { href: '', at: 0 };
+      if (last.href === href) last = { href: '', at: 0 };
     };
   }, [href, navigation]);
   return null;
@@ -34,6 +36,7 @@ export function AddressTracker(): null {
 
 /** Opens a screen. A tab is returned to rather than stacked, and no screen is stacked on itself. */
 export function goTo(href: string): void {
+  const here = addressNow();
   if (href === here) return;
   if (TAB_PATHS.includes(href)) {
     // The tabs can themselves be dismissed when they lie over a screen that was opened from a link.

@@ -29,6 +29,11 @@ function addDiary(server: ServerContext, { id: authorId }: { id: string }, lengt
   );
 }
 
+async function followDiary(server: ServerContext, reader: { id: string }, author: { id: string }, length: number) {
+  await setFollowing(server, reader, author);
+  await addDiary(server, author, length);
+}
+
 /** Scrolls a little, and resolves to the numbers of the entries that are then on screen, in the page's order. */
 function scrollOn(page: Page) {
   return page.getByTestId('feed-list').evaluate(async (list) => {
@@ -60,8 +65,7 @@ test('paging repeats and skips nothing, and new items raise a pill without movin
   open,
 }) => {
   const [reader, author] = [await member(), await member()];
-  await setFollowing(server, reader, author);
-  await addDiary(server, author, 44);
+  await followDiary(server, reader, author, 44);
   const page = await open(reader);
   await showFollowing(page);
   for (const entries of await readDownTo(page, 38)) expect(entries).toEqual(entries.map((_, n) => entries[0] + n));
@@ -88,8 +92,7 @@ test('the Tab key goes through a long list in order, and keeps its place when th
   open,
 }) => {
   const [reader, author] = [await member(), await member()];
-  await setFollowing(server, reader, author);
-  await addDiary(server, author, 30);
+  await followDiary(server, reader, author, 30);
   const page = await open(reader);
   await showFollowing(page);
   const focusedEntry = () =>
